@@ -20,7 +20,6 @@ import { drawPea } from "../foods/peas";
 import { drawChilliRing } from "../foods/peppers";
 import { FRIED_RICE_STYLES, scatterRice } from "../foods/rice";
 import { drawEggCurd } from "../foods/scrambled-egg";
-import { scatterBlackPepper } from "../foods/seasoning";
 import { drawFryingPan, PAN_CENTER } from "../vessels/frying-pan";
 
 function getRegion(radius: number, concentration?: number): Region {
@@ -71,7 +70,6 @@ function drawGarnish(random: Random): string {
       applyMaterial(DICE_MATERIAL, scatterParts(random, drawSpringOnionRing, springOnionScatter)),
     ),
     applyMaterial(DICE_MATERIAL, scatterParts(random, drawChilliRing, chilliScatter)),
-    scatterBlackPepper(random, { region: getRegion(290), count: 130 }),
   );
 }
 
