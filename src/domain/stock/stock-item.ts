@@ -1,0 +1,47 @@
+import type { Ingredient, StorageLocation } from "@/catalog/types";
+import type { CalendarDate } from "../time";
+
+export interface StockItem {
+  id: string;
+  ingredientId: string;
+  location: StorageLocation;
+  addedOn: CalendarDate;
+  packDate: CalendarDate | null;
+  isThawed: boolean;
+}
+
+/** Identifies a stock item: stock holds at most one item per ingredient and location. */
+export type StockKey = Pick<StockItem, "ingredientId" | "location">;
+
+/** An invertible edit: swapping `removed` and `added` undoes it. */
+export interface StockChange {
+  removed: StockItem[];
+  added: StockItem[];
+}
+
+export function createStockItem(id: string, key: StockKey, today: CalendarDate): StockItem {
+  const { ingredientId, location } = key;
+  return { id, ingredientId, location, addedOn: today, packDate: null, isThawed: false };
+}
+
+export function findStockItem(stock: StockItem[], key: StockKey): StockItem | undefined {
+  return stock.find(
+    (item) => item.ingredientId === key.ingredientId && item.location === key.location,
+  );
+}
+
+/** Applies `change`. An added item replaces any item with the same key. */
+export function applyStockChange(stock: StockItem[], change: StockChange): StockItem[] {
+  const replacedItems = [...change.removed, ...change.added];
+  return [...stock.filter((item) => !findStockItem(replacedItems, item)), ...change.added];
+}
+
+export function invertStockChange({ removed, added }: StockChange): StockChange {
+  return { removed: added, added: removed };
+}
+
+/** Returns the locations in which `ingredient` can be stocked, its usual one first. */
+export function getStorageLocations(ingredient: Ingredient): StorageLocation[] {
+  if (ingredient.isAssumed) return [];
+  return ingredient.isFreezable ? [ingredient.location, "freezer"] : [ingredient.location];
+}

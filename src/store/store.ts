@@ -1,0 +1,72 @@
+import {
+  clearAllListeners,
+  configureStore,
+  createListenerMiddleware,
+  type Store,
+} from "@reduxjs/toolkit";
+import type { Services } from "@/services/services";
+import { receiveEntitlement, refreshEntitlement } from "./billing/billing-thunks";
+import { listenForAlarms } from "./cooking/alarm-listener";
+import { listenForDeadlines } from "./device/clock-listener";
+import { setForeground } from "./device/device-slice";
+import { refreshClock } from "./device/device-thunks";
+import { listenForNotificationChanges } from "./notifications/notification-listener";
+import { refreshPermission } from "./notifications/notification-thunks";
+import { listenForStalePicks } from "./picking/stale-pick-listener";
+import { createRootReducer } from "./root-reducer";
+import { listenForDocumentChanges } from "./storage/persistence-listener";
+import { loadStoredState } from "./storage/storage-thunks";
+import type { AppDispatch, AppThunk, RootState } from "./types";
+
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+export function createAppStore(services: Services): AppStore {
+  const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({ extra: services });
+  listenForStalePicks(listeners.startListening);
+  listenForDocumentChanges(listeners.startListening);
+  listenForDeadlines(listeners.startListening);
+  listenForAlarms(listeners.startListening);
+  listenForNotificationChanges(listeners.startListening);
+
+  return configureStore({
+    reducer: createRootReducer(services.catalog),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        // Both checks would traverse the catalogue, which holds Maps, on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(listeners.middleware),
+  });
+}
+
+/** Loads the stored state and subscribes to the device. Returns a function that stops the store. */
+export function startStore(): AppThunk<() => void> {
+  return (dispatch, _getState, services) => {
+    const refreshExternalState = (): void => {
+      void dispatch(refreshPermission());
+      void dispatch(refreshEntitlement());
+    };
+
+    dispatch(refreshClock());
+    // The subscription starts after hydration, which would overwrite an earlier entitlement.
+    const entitlementSubscription = dispatch(loadStoredState()).then(() => {
+      refreshExternalState();
+      return services.billing.onEntitlementChange((entitlement) =>
+        dispatch(receiveEntitlement(entitlement)),
+      );
+    });
+    const unsubscribeFromForeground = services.onForegroundChange((isForeground) => {
+      dispatch(refreshClock());
+      dispatch(setForeground(isForeground));
+      if (isForeground) refreshExternalState();
+    });
+
+    return () => {
+      unsubscribeFromForeground();
+      void entitlementSubscription.then((unsubscribe) => unsubscribe());
+      dispatch(clearAllListeners());
+      services.alarm.stop();
+    };
+  };
+}
