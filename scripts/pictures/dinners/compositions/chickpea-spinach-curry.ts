@@ -1,0 +1,51 @@
+import {
+  applyBlur,
+  CENTER,
+  createDiscRegion,
+  drawParts,
+  scatterParts,
+  stackLayers,
+  type Composition,
+  type Random,
+  type Region,
+} from "../core";
+import { drawWiltedSpinach } from "../foods/cooked-greens";
+import { drawFlatbreadWedge } from "../foods/flatbread-wedge";
+import { scatterSpicePowder } from "../foods/ground-spices";
+import { scatterChickpeas } from "../foods/pulses";
+import { drawSimmeredSauce, SAUCE_STYLES } from "../foods/simmered-sauces";
+import { scatterTomatoPulp } from "../foods/tomatoes";
+import { drawYoghurtDollop } from "../foods/yoghurt";
+import { drawCasserole } from "../vessels/casserole";
+
+const YOGHURT_CENTER = { x: 470, y: 420 };
+
+function getRegion(radius: number): Region {
+  return createDiscRegion({ ...CENTER, radius });
+}
+
+function drawDinner(random: Random): string {
+  const curry = stackLayers(
+    drawSimmeredSauce(random, { ...CENTER, radius: 338 }, SAUCE_STYLES.tomatoCurry),
+    scatterTomatoPulp(random, { region: getRegion(310), count: 50, minDistance: 50 }),
+    scatterChickpeas(random, { region: getRegion(314), count: 120, minDistance: 42 }),
+    scatterParts(random, drawWiltedSpinach, { region: getRegion(280), count: 21, minDistance: 98 }),
+    scatterChickpeas(random, { region: getRegion(296), count: 54, minDistance: 50 }),
+  );
+  const yoghurt = stackLayers(
+    drawYoghurtDollop(random, { ...YOGHURT_CENTER, scale: 1.5 }),
+    scatterSpicePowder(random, {
+      region: createDiscRegion({ ...YOGHURT_CENTER, radius: 64 }, 0.8),
+      count: 90,
+    }),
+  );
+  const flatbreads = drawParts(random, drawFlatbreadWedge, [
+    { x: 690, y: 600, angle: 104 },
+    { x: 616, y: 678, angle: 146 },
+  ]);
+  return drawCasserole(stackLayers(applyBlur(0.65, curry), yoghurt, flatbreads), {
+    enamelColor: "#f0b81e",
+  });
+}
+
+export default { seed: 17, draw: drawDinner } satisfies Composition;
