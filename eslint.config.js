@@ -52,6 +52,7 @@ module.exports = defineConfig([
     rules: {
       "@typescript-eslint/consistent-type-imports": "error",
       "@typescript-eslint/no-non-null-assertion": "error",
+      "@typescript-eslint/no-require-imports": ["error", { allow: ["^@assets/"] }],
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
       "import/no-named-as-default-member": "off",
     },

@@ -1,4 +1,5 @@
 import type { ComponentType, ReactElement } from "react";
+import type { View } from "react-native";
 import type { Metrics } from "react-native-safe-area-context";
 import type { Catalog } from "@/catalog/types";
 import type { Appearance } from "@/domain/settings";
@@ -50,9 +51,12 @@ export interface Services {
   shareText: (message: string) => void;
   /** Returns a function that removes `listener`. */
   onForegroundChange: (listener: (isForeground: boolean) => void) => () => void;
+  /** Gives Android's back button to `listener`. Returns a function that removes `listener`. */
+  onBackButton: (listener: () => void) => () => void;
   /** Applies the theme to the system's own views: the keyboard, dialogs and the root window. */
   applySystemTheme: (appearance: Appearance, backgroundColor: string) => void;
   hideSplashScreen: () => void;
+  setAccessibilityFocus: (view: View) => void;
   appVersion: string;
   initialWindowMetrics: Metrics | null;
   Pager: ComponentType<PagerProps>;

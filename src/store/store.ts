@@ -14,6 +14,7 @@ import { listenForNotificationChanges } from "./notifications/notification-liste
 import { refreshPermission } from "./notifications/notification-thunks";
 import { listenForStalePicks } from "./picking/stale-pick-listener";
 import { createRootReducer } from "./root-reducer";
+import { listenForUndoOffers } from "./stock/undo-listener";
 import { listenForDocumentChanges } from "./storage/persistence-listener";
 import { loadStoredState } from "./storage/storage-thunks";
 import type { AppDispatch, AppThunk, RootState } from "./types";
@@ -26,6 +27,7 @@ export function createAppStore(services: Services): AppStore {
   listenForDocumentChanges(listeners.startListening);
   listenForDeadlines(listeners.startListening);
   listenForAlarms(listeners.startListening);
+  listenForUndoOffers(listeners.startListening);
   listenForNotificationChanges(listeners.startListening);
 
   return configureStore({

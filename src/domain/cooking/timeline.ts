@@ -1,7 +1,7 @@
 import type { Step, StepMode } from "@/catalog/types";
-import { SECOND_MS, type Timestamp } from "../time";
+import { MINUTE_MS, type Timestamp } from "../time";
 import { findTimer } from "./session";
-import { getRemainingSec, type StepTimer } from "./timer";
+import { getRemainingMs, type StepTimer } from "./timer";
 
 export interface TimelineSegment {
   mode: StepMode;
@@ -46,10 +46,10 @@ export function estimateReadyAt(
   let startIndex = Math.min(stepIndex, ...unfinishedTimers.map((timer) => timer.stepIndex));
   while (steps[startIndex]?.isConcurrent) startIndex -= 1;
 
-  const remainingSec = steps.reduce((total, step, index) => {
+  const remainingMs = steps.reduce((total, step, index) => {
     if (index < startIndex || step.isConcurrent) return total;
     const timer = findTimer(timers, index);
-    return total + (timer ? getRemainingSec(timer, now) : step.durationMin * 60);
+    return total + (timer ? getRemainingMs(timer, now) : step.durationMin * MINUTE_MS);
   }, 0);
-  return now + remainingSec * SECOND_MS;
+  return now + remainingMs;
 }

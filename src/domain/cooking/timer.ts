@@ -14,18 +14,19 @@ export function createTimer(stepIndex: number, totalSec: number, now: Timestamp)
   return { stepIndex, totalSec, status: "running", timerEndsAt: now + totalSec * SECOND_MS };
 }
 
-/** Returns whole seconds between 0 and `totalSec`, whichever way the device clock has moved. */
-export function getRemainingSec(timer: StepTimer, now: Timestamp): number {
+export function getRemainingMs(timer: StepTimer, now: Timestamp): number {
   switch (timer.status) {
-    case "running": {
-      const remainingSec = Math.ceil((timer.timerEndsAt - now) / SECOND_MS);
-      return Math.min(timer.totalSec, Math.max(0, remainingSec));
-    }
+    case "running":
+      return Math.max(0, timer.timerEndsAt - now);
     case "paused":
-      return timer.remainingSec;
+      return timer.remainingSec * SECOND_MS;
     case "finished":
       return 0;
   }
+}
+
+export function getRemainingSec(timer: StepTimer, now: Timestamp): number {
+  return Math.ceil(getRemainingMs(timer, now) / SECOND_MS);
 }
 
 export function pauseTimer(timer: StepTimer, now: Timestamp): StepTimer {
@@ -71,8 +72,12 @@ export function getTimerDeadline(timer: StepTimer): Timestamp {
   return isRinging(timer) ? timer.timerEndsAt + MAX_ALARM_DURATION_MS : Infinity;
 }
 
-/** Returns `timer` as it is at `now`: the same object when its deadline has not passed. */
+/** Returns `timer` as it is at `now`: the same object when nothing has changed. */
 export function advanceTimer(timer: StepTimer, now: Timestamp): StepTimer {
+  // More time remains than the timer holds only after the device clock has been set back.
+  if (timer.status === "running" && getRemainingSec(timer, now) > timer.totalSec) {
+    return createTimer(timer.stepIndex, timer.totalSec, now);
+  }
   if (timer.status === "paused" || now < getTimerDeadline(timer)) return timer;
   const alarm = now < timer.timerEndsAt + MAX_ALARM_DURATION_MS ? "ringing" : "silent";
   return { ...timer, status: "finished", alarm };

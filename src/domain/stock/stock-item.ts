@@ -1,4 +1,4 @@
-import type { Ingredient, StorageLocation } from "@/catalog/types";
+import type { Catalog, Ingredient, StorageLocation } from "@/catalog/types";
 import type { CalendarDate } from "../time";
 
 export interface StockItem {
@@ -20,8 +20,11 @@ export interface StockChange {
 }
 
 export function createStockItem(id: string, key: StockKey, today: CalendarDate): StockItem {
-  const { ingredientId, location } = key;
-  return { id, ingredientId, location, addedOn: today, packDate: null, isThawed: false };
+  return { id, ...getStockKey(key), addedOn: today, packDate: null, isThawed: false };
+}
+
+export function getStockKey({ ingredientId, location }: StockKey): StockKey {
+  return { ingredientId, location };
 }
 
 export function findStockItem(stock: StockItem[], key: StockKey): StockItem | undefined {
@@ -38,6 +41,18 @@ export function applyStockChange(stock: StockItem[], change: StockChange): Stock
 
 export function invertStockChange({ removed, added }: StockChange): StockChange {
   return { removed: added, added: removed };
+}
+
+/** Returns the ingredients that can be stocked in `location`: tracked ones, then those usually kept there. */
+export function listIngredientsForLocation(
+  catalog: Catalog,
+  location: StorageLocation,
+): Ingredient[] {
+  const isSecondary = (ingredient: Ingredient): boolean =>
+    !ingredient.tracked && ingredient.location !== location;
+  return [...catalog.ingredientsById.values()]
+    .filter((ingredient) => getStorageLocations(ingredient).includes(location))
+    .sort((first, second) => Number(isSecondary(first)) - Number(isSecondary(second)));
 }
 
 /** Returns the locations in which `ingredient` can be stocked, its usual one first. */

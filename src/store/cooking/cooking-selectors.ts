@@ -30,6 +30,12 @@ export const selectSessionDinner = (state: RootState): Dinner | null => {
   return session && getDinner(state.catalog, session.dinnerId);
 };
 
+/** The servings chosen on the checklist for `dinnerId`, or the default before it has been opened. */
+export const selectServingsForDinner = (state: RootState, dinnerId: string): number => {
+  const session = selectReadySession(state);
+  return session?.dinnerId === dinnerId ? session.servings : state.settings.defaultServings;
+};
+
 export const selectTimers = (state: RootState): StepTimer[] =>
   selectSession(state)?.timers ?? NO_TIMERS;
 

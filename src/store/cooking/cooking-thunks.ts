@@ -10,7 +10,7 @@ import { changeStock } from "../stock/stock-slice";
 import { removeStockItem } from "../stock/stock-thunks";
 import type { AppThunk } from "../types";
 import { selectReadySession, selectSessionDinner, selectTimers } from "./cooking-selectors";
-import { beginCooking, completeSession, setSession, setTimer } from "./cooking-slice";
+import { beginCooking, completeSession, setSession, setStepIndex, setTimer } from "./cooking-slice";
 
 /** Replaces the session with a new one, unless the checklist for `dinnerId` is already open. */
 export function prepareDinner(dinnerId: string): AppThunk {
@@ -60,6 +60,13 @@ export function updateTimer(
     const timer = findTimer(selectTimers(getState()), stepIndex);
     const now = getTime();
     if (timer) dispatch(setTimer(transition(advanceTimer(timer, now), now)));
+  };
+}
+
+/** Turns to the step of an existing timer. */
+export function showTimerStep(stepIndex: number): AppThunk {
+  return (dispatch, getState) => {
+    if (findTimer(selectTimers(getState()), stepIndex)) dispatch(setStepIndex(stepIndex));
   };
 }
 

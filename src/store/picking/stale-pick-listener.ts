@@ -1,5 +1,5 @@
 import { isPickStale } from "@/domain/picking/pick";
-import { hydrateState } from "../actions";
+import { advanceClock, hydrateState } from "../actions";
 import type { AppStartListening } from "../types";
 import { selectLastCheckIn, selectPick, selectPickContext } from "./picking-selectors";
 import { pickForCheckIn } from "./picking-thunks";
@@ -9,10 +9,9 @@ export function listenForStalePicks(startListening: AppStartListening): void {
   startListening({
     predicate: (action, state, previousState) =>
       selectPick(state) !== null &&
-      state.storage.readStatus !== "loading" &&
-      (previousState.storage.readStatus === "loading" ||
-        hydrateState.match(action) ||
-        selectPickContext(state) !== selectPickContext(previousState)),
+      // advanceClock follows hydration and removes an expired pick before it can be renewed.
+      !hydrateState.match(action) &&
+      (advanceClock.match(action) || selectPickContext(state) !== selectPickContext(previousState)),
     effect: (_action, { dispatch, getState }) => {
       const pick = selectPick(getState());
       const checkIn = selectLastCheckIn(getState());

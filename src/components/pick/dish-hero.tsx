@@ -1,0 +1,28 @@
+import type { ReactElement, ReactNode } from "react";
+import { View, type ImageRequireSource } from "react-native";
+import { useLayoutClass } from "@/hooks/use-layout-class";
+import { Picture } from "../ui/picture";
+import { Reveal } from "../ui/reveal";
+import { BackButton } from "../ui/round-button";
+import { Hero } from "../ui/screen";
+
+interface DishHeroProps {
+  picture: ImageRequireSource | undefined;
+  description?: string;
+  trailing?: ReactNode;
+}
+
+export function DishHero({ picture, description, trailing }: DishHeroProps): ReactElement {
+  const { isCompact } = useLayoutClass();
+  return (
+    <Hero className={isCompact ? "min-h-[170px]" : "min-h-[264px]"}>
+      <Reveal style={{ position: "absolute", top: 4, bottom: 4, left: 36, right: 36 }}>
+        <Picture source={picture} description={description} />
+      </Reveal>
+      <View className="flex-row justify-between">
+        <BackButton />
+        {trailing}
+      </View>
+    </Hero>
+  );
+}

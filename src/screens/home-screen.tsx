@@ -1,0 +1,47 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { HomeHero } from "@/components/home/home-hero";
+import { KitchenSummary } from "@/components/home/kitchen-summary";
+import { RepeatCheckInCard } from "@/components/home/repeat-check-in-card";
+import { CookingCard, PickedDinnerCard } from "@/components/home/tonight-cards";
+import { UndoToast } from "@/components/kitchen/undo-toast";
+import { Button } from "@/components/ui/button";
+import { Screen, ScreenBody } from "@/components/ui/screen";
+import { TextButton } from "@/components/ui/text-button";
+import { useLayoutClass } from "@/hooks/use-layout-class";
+import { useAppSelector } from "@/hooks/use-store";
+import { selectCookingSession } from "@/store/cooking/cooking-selectors";
+
+export function HomeScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { isLargeText } = useLayoutClass();
+  const isCooking = useAppSelector((state) => selectCookingSession(state) !== null);
+  const startCheckIn = (): void => navigation.navigate("CheckIn");
+
+  return (
+    <Screen hasHero>
+      <ScreenBody hero={<HomeHero />} overlay={<UndoToast />}>
+        {isLargeText && !isCooking && <RepeatCheckInCard />}
+        <CookingCard />
+        <PickedDinnerCard />
+        <KitchenSummary />
+      </ScreenBody>
+      {isCooking ? (
+        <View className="px-5 pb-1 pt-1">
+          <Button
+            label="Carry on cooking"
+            icon="arrow-right"
+            onPress={() => navigation.navigate("Cooking")}
+          />
+          <TextButton label="Start check-in" onPress={startCheckIn} />
+        </View>
+      ) : (
+        <View className="gap-3 px-5 pb-4 pt-1">
+          {!isLargeText && <RepeatCheckInCard />}
+          <Button label="Start check-in" icon="arrow-right" onPress={startCheckIn} />
+        </View>
+      )}
+    </Screen>
+  );
+}

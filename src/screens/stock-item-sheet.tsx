@@ -1,0 +1,72 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { getIngredient } from "@/catalog/lookup";
+import { INGREDIENT_PICTURES } from "@/catalog/pictures/ingredient-pictures";
+import { CookByPanel } from "@/components/kitchen/cook-by-panel";
+import { MoveRow } from "@/components/kitchen/move-row";
+import { StockDateRow } from "@/components/kitchen/stock-date-row";
+import { Button } from "@/components/ui/button";
+import { RowList } from "@/components/ui/card";
+import { Picture } from "@/components/ui/picture";
+import { ButtonRow } from "@/components/ui/screen";
+import { Sheet } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
+import { calculateCookBy } from "@/domain/stock/cook-by";
+import { useLayoutClass } from "@/hooks/use-layout-class";
+import { useScreenState } from "@/hooks/use-screen-state";
+import { useServices } from "@/hooks/use-services";
+import { useAppDispatch } from "@/hooks/use-store";
+import type { RootScreenProps } from "@/navigation/routes";
+import { selectStockItem } from "@/store/stock/stock-selectors";
+import { removeStockItem } from "@/store/stock/stock-thunks";
+
+export function StockItemSheet({
+  route,
+  navigation,
+}: RootScreenProps<"StockItem">): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const { catalog } = useServices();
+  const { isCompact } = useLayoutClass();
+  const item = useScreenState((state) => selectStockItem(state, route.params));
+  if (!item) return null;
+
+  const ingredient = getIngredient(catalog, item.ingredientId);
+  const hasCookBy = calculateCookBy(item, ingredient) !== null;
+  return (
+    <Sheet
+      title={ingredient.name}
+      subtitle={`In the ${item.location}`}
+      leading={
+        <View className="rounded-card bg-surfaceMuted p-2">
+          <Picture source={INGREDIENT_PICTURES[ingredient.id]} size={isCompact ? 40 : 56} />
+        </View>
+      }
+      footer={
+        <ButtonRow>
+          <Button
+            label="Remove"
+            variant="secondary"
+            icon="trash-can-outline"
+            grow={1}
+            onPress={() => dispatch(removeStockItem(item))}
+          />
+          <Button label="Done" grow={6} onPress={() => navigation.goBack()} />
+        </ButtonRow>
+      }
+    >
+      <View className="pb-1 pt-2">
+        <CookByPanel item={item} ingredient={ingredient} />
+      </View>
+      <RowList>
+        <StockDateRow item={item} field="addedOn" />
+        {hasCookBy && <StockDateRow item={item} field="packDate" />}
+        {ingredient.isFreezable && <MoveRow item={item} ingredient={ingredient} />}
+      </RowList>
+      {hasCookBy && (
+        <Text variant="small" color="textSecondary">
+          Fridge times are general guidance.
+        </Text>
+      )}
+    </Sheet>
+  );
+}
