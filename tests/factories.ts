@@ -95,3 +95,13 @@ export function createDinner(
     ...fields,
   };
 }
+
+/** Returns a Lehmer generator of numbers in [0, 1). `seed` must be a positive integer. */
+export function createSeededRandom(seed: number): () => number {
+  const MODULUS = 2 ** 31 - 1;
+  let state = seed;
+  return () => {
+    state = (state * 48_271) % MODULUS;
+    return state / MODULUS;
+  };
+}

@@ -41,8 +41,16 @@ export function CleanupScreen({ navigation }: RootScreenProps<"Cleanup">): React
           />
         }
         overlay={<UndoToast />}
-        className="pb-16"
       >
+        {session.usedStockItems.length > 0 && (
+          <Section title="Remove used-up food">
+            <RowCard>
+              {session.usedStockItems.map((item) => (
+                <UsedItemRow key={item.id} item={item} />
+              ))}
+            </RowCard>
+          </Section>
+        )}
         <Section title="Washing up">
           <RowCard>
             {dinner.equipment.map(({ id }) => {
@@ -59,15 +67,6 @@ export function CleanupScreen({ navigation }: RootScreenProps<"Cleanup">): React
           </RowCard>
         </Section>
         <LeftoversCard dinnerAdvice={dinner.leftovers} />
-        {session.usedStockItems.length > 0 && (
-          <Section title="Remove used-up food">
-            <RowCard>
-              {session.usedStockItems.map((item) => (
-                <UsedItemRow key={item.id} item={item} />
-              ))}
-            </RowCard>
-          </Section>
-        )}
       </ScreenBody>
       <ScreenFooter isRaised>
         <Button label="Done" onPress={() => navigation.goBack()} />

@@ -35,11 +35,7 @@ export function Question({ constraint, answer, onAnswer }: QuestionProps): React
           </View>
         </View>
       )}
-      <Text
-        role="heading"
-        variant="title"
-        className={twJoin("self-center text-center", !isCompact && "my-1 max-w-[270px]")}
-      >
+      <Text role="heading" variant="title" className={twJoin("text-center", !isCompact && "my-1")}>
         {title}
       </Text>
       <View role="radiogroup" aria-label={title} className={isCompact ? "gap-2" : "gap-3"}>

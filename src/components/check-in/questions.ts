@@ -14,7 +14,7 @@ export const QUESTION_ORDER: Constraint[] = ["energy", "eatIn", "wash", "shops"]
 
 export const QUESTIONS: Questions = {
   energy: {
-    title: "How much energy have you got?",
+    title: "How much energy\nhave you got?",
     answers: {
       empty: {
         label: "Empty",
@@ -66,7 +66,7 @@ export const QUESTIONS: Questions = {
     },
   },
   wash: {
-    title: "How much washing up can you face?",
+    title: "How much washing up\ncan you face?",
     answers: {
       one: {
         label: "One thing",

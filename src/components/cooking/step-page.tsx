@@ -97,11 +97,9 @@ function IngredientCard({
   servings: number;
 }): ReactElement {
   const { catalog } = useServices();
-  const { amount, noun, phrase } = scaleQuantity(
-    entry,
-    getIngredient(catalog, entry.ingredientId),
-    servings,
-  );
+  const ingredient = getIngredient(catalog, entry.ingredientId);
+  const { amount, noun, phrase } = scaleQuantity(entry, ingredient, servings);
+  const caption = amount ? noun : (entry.note ?? "to taste");
   return (
     <Card
       accessible
@@ -110,9 +108,9 @@ function IngredientCard({
     >
       <Picture source={INGREDIENT_PICTURES[entry.ingredientId]} size={36} />
       <View className="shrink">
-        <Text variant="heading">{amount || "To taste"}</Text>
+        <Text variant="heading">{amount || ingredient.name}</Text>
         <Text variant="small" color="textSecondary">
-          {joinLabels(noun, entry.optional && "optional")}
+          {joinLabels(caption, entry.optional && "optional")}
         </Text>
       </View>
     </Card>

@@ -86,7 +86,7 @@ export function TimerDial({ timer, label, timerSec, color }: TimerDialProps): Re
       role="timer"
       aria-label={spokenLabel}
       onLayout={({ nativeEvent }) => setAvailableHeight(nativeEvent.layout.height)}
-      className="grow items-center justify-center"
+      className="my-1 grow items-center justify-center"
       style={{ minHeight: MIN_RING_SIZE }}
     >
       <View className="absolute">{ring}</View>

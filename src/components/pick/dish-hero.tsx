@@ -15,7 +15,7 @@ interface DishHeroProps {
 export function DishHero({ picture, description, trailing }: DishHeroProps): ReactElement {
   const { isCompact } = useLayoutClass();
   return (
-    <Hero className={isCompact ? "min-h-[170px]" : "min-h-[264px]"}>
+    <Hero className={isCompact ? "min-h-[170px]" : "min-h-[284px]"}>
       <Reveal style={{ position: "absolute", top: 4, bottom: 4, left: 36, right: 36 }}>
         <Picture source={picture} description={description} />
       </Reveal>

@@ -24,7 +24,7 @@ import {
   CAP_TEXTS,
   describeRelaxationAction,
   FALLBACK_TEXTS,
-  getCapIllustration,
+  findCapIllustration,
 } from "./relaxation-text";
 
 const TITLE = "Nothing fits just yet";
@@ -105,6 +105,7 @@ interface CapTileProps {
 }
 
 function CapTile({ constraint, cap, isHighlighted }: CapTileProps): ReactElement {
+  const illustration = findCapIllustration(constraint, cap);
   const { isLargeText } = useLayoutClass();
   return (
     <View
@@ -114,7 +115,13 @@ function CapTile({ constraint, cap, isHighlighted }: CapTileProps): ReactElement
         isHighlighted ? "bg-accentSoft" : "bg-surfaceMuted",
       )}
     >
-      <Picture source={ILLUSTRATIONS[getCapIllustration(constraint, cap)]} size={76} />
+      <View className="h-[76px] justify-center">
+        {illustration ? (
+          <Picture source={ILLUSTRATIONS[illustration]} size={76} />
+        ) : (
+          <Icon name={CAP_TEXTS[constraint].icon} color="textSecondary" size={40} />
+        )}
+      </View>
       <Text
         variant="label"
         color={isHighlighted ? "accentText" : "textSecondary"}

@@ -6,6 +6,7 @@ import type { IconName } from "../ui/icon";
 
 interface CapText {
   heading: string;
+  icon: IconName;
   describeCap: (cap: number) => string;
   describeAction: (cap: number) => string;
 }
@@ -15,23 +16,27 @@ const WASH_COUNTS = ["nothing", "one thing", "two things"];
 export const CAP_TEXTS: Record<Constraint, CapText> = {
   energy: {
     heading: "Time on your feet",
+    icon: "battery-low",
     describeCap: (cap) => `${cap} minutes`,
     describeAction: (cap) => `Allow ${cap} minutes on my feet`,
   },
   eatIn: {
     heading: "Time until you eat",
+    icon: "timer-outline",
     describeCap: (cap) => (cap === Infinity ? "no rush" : `${cap} minutes`),
     describeAction: (cap) =>
       cap === Infinity ? "Allow a longer wait" : `Wait up to ${cap} minutes`,
   },
   wash: {
     heading: "Washing up",
+    icon: "water-off-outline",
     describeCap: (cap) => WASH_COUNTS[cap] ?? "don’t mind",
     describeAction: (cap) =>
       cap === Infinity ? "Allow more washing up" : `Allow ${WASH_COUNTS[cap]} to wash`,
   },
   shops: {
     heading: "Shops",
+    icon: "basket-off-outline",
     describeCap: (cap) => {
       if (cap === 0) return "staying in";
       return cap === Infinity ? "a full shop" : "a couple of things";
@@ -75,11 +80,13 @@ export const FALLBACK_TEXTS: Record<Exclude<Relaxation["type"], "raiseCap">, Fal
   },
 };
 
-/** Returns the illustration of the lowest answer that allows `cap`. */
-export function getCapIllustration(constraint: Constraint, cap: number): IllustrationName {
-  const answers = ANSWER_VALUES[constraint];
-  const answer = answers.find((value) => getAnswerCap(constraint, value) >= cap) ?? answers[0];
-  return getAnswerText(constraint, answer).illustration;
+/** Returns the illustration of the answer whose cap is `cap`. A rejection can set a cap that has none. */
+export function findCapIllustration(
+  constraint: Constraint,
+  cap: number,
+): IllustrationName | undefined {
+  const answer = ANSWER_VALUES[constraint].find((value) => getAnswerCap(constraint, value) === cap);
+  return answer && getAnswerText(constraint, answer).illustration;
 }
 
 export function describeRelaxationAction(relaxation: Relaxation): string {

@@ -52,10 +52,14 @@ export function PaywallView(): ReactElement {
   return (
     <>
       <ScreenBody hero={<PremiumHero />} className="pb-2">
-        <PremiumHeading
-          title={`${dinners.filter(({ premium }) => premium).length} more dinners`}
-          subtitle={`Premium gives you all ${dinners.length}${Platform.OS === "ios" ? ", to share with family" : ""}.`}
-        />
+        {outcome && !isCompact ? (
+          <Notice {...OUTCOME_NOTICES[outcome]} />
+        ) : (
+          <PremiumHeading
+            title={`${dinners.filter(({ premium }) => premium).length} more dinners`}
+            subtitle={`Premium gives you all ${dinners.length}${Platform.OS === "ios" ? ", to share with family" : ""}.`}
+          />
+        )}
         {plansResult === null && <LoadingCard />}
         {plansFailure && <FailureCard failure={plansFailure} />}
         {selectedPlan && (
@@ -65,7 +69,8 @@ export function PaywallView(): ReactElement {
         {isCompact && secondaryActions}
       </ScreenBody>
       <ScreenFooter>
-        {outcome && (
+        {/* A short screen can have scrolled past the heading, so the outcome stays by the button. */}
+        {outcome && isCompact && (
           <View className="pb-3">
             <Notice {...OUTCOME_NOTICES[outcome]} {...(isLargeText && { message: undefined })} />
           </View>

@@ -1,0 +1,3 @@
+import { installRenderRecorder } from "../render-recorder";
+
+installRenderRecorder();
