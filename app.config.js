@@ -5,6 +5,12 @@ const { THEMES } = require("./src/theme.ts");
 
 const APPLICATION_ID = "app.lowflame";
 
+/** Only a development build uses the network, to load its bundle. */
+const BLOCKED_NETWORK_PERMISSIONS =
+  process.env.APP_VARIANT === "development"
+    ? []
+    : ["android.permission.INTERNET", "android.permission.ACCESS_NETWORK_STATE"];
+
 /** Expo resolves asset paths against `projectRoot`, which is dev/ for the development entry. */
 module.exports = ({ projectRoot }) => {
   const getIdentityPath = (fileName) =>
@@ -34,12 +40,15 @@ module.exports = ({ projectRoot }) => {
       },
       permissions: ["android.permission.SCHEDULE_EXACT_ALARM", "android.permission.VIBRATE"],
       blockedPermissions: [
+        ...BLOCKED_NETWORK_PERMISSIONS,
         "android.permission.SYSTEM_ALERT_WINDOW",
         "android.permission.READ_EXTERNAL_STORAGE",
         "android.permission.WRITE_EXTERNAL_STORAGE",
       ],
     },
     plugins: [
+      // A plugin that is listed earlier edits the native files later.
+      require.resolve("./plugins/remove-push-entitlement"),
       [
         "expo-splash-screen",
         {

@@ -10,7 +10,7 @@ import { Provider } from "react-redux";
 import { ErrorBoundary } from "@/components/app/error-boundary";
 import { StorageBannerLayout } from "@/components/app/storage-banner";
 import { ThemeProvider } from "@/components/ui/theme-provider";
-import { PressLockProvider } from "@/components/ui/touchable";
+import { PressLockProvider } from "@/components/ui/press-lock";
 import { ServicesContext, useServices } from "@/hooks/use-services";
 import { useAppSelector } from "@/hooks/use-store";
 import { RootNavigator } from "@/navigation/root-navigator";

@@ -6,6 +6,8 @@ import {
   FIRST_RUN_ANSWERS,
   type Answers,
   type CheckIn,
+  type Rejection,
+  type RejectionReason,
 } from "../src/domain/picking/check-in";
 import { DEFAULT_SETTINGS, type Settings } from "../src/domain/settings";
 import type { StockItem } from "../src/domain/stock/stock-item";
@@ -103,5 +105,15 @@ export function createSeededRandom(seed: number): () => number {
   return () => {
     state = (state * 48_271) % MODULUS;
     return state / MODULUS;
+  };
+}
+
+export function createRejection(dinnerId: string, reason: RejectionReason): Rejection {
+  return {
+    id: `rejection-${dinnerId}`,
+    checkInId: "check-in",
+    dinnerId,
+    reason,
+    missingIngredientId: null,
   };
 }

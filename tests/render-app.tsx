@@ -1,7 +1,8 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { BackHandler, Dimensions, Platform, View } from "react-native";
 import { App } from "@/app";
-import { DOUBLE_TAP_WINDOW_MS } from "@/components/ui/touchable";
+import { DOUBLE_TAP_WINDOW_MS } from "@/components/ui/press-lock";
+import { TAB_ROLE } from "@/components/ui/touchable";
 import { Pager } from "@/services/device/pager";
 import type { DatePickerProps, Services } from "@/services/services";
 import type { StoredDocument } from "@/store/storage/document";
@@ -54,7 +55,7 @@ export async function suspendApp(services: TestServices, durationMs: number) {
 }
 
 export function getControl(name: Name, role: Role = "button") {
-  return screen.getByRole(role, { name });
+  return screen.getByRole(role === "tab" ? TAB_ROLE : role, { name });
 }
 
 export function queryControl(name: Name, role: Role = "button") {

@@ -13,7 +13,7 @@ export function formatRelativeDay(date: CalendarDate, today: CalendarDate): stri
 /** Returns "tomorrow, 13 January" within a day of `today`, otherwise "Monday 11 January". */
 export function formatLongDate(date: CalendarDate, today: CalendarDate): string {
   return Math.abs(countDaysBetween(today, date)) <= 1
-    ? `${formatRelativeDay(date, today)}, ${dayjs(date).format("D MMMM")}`
+    ? `${formatRelativeDay(date, today)}, ${dayjs(date).format("D\u00a0MMMM")}`
     : dayjs(date).format("dddd D MMMM");
 }
 

@@ -11,3 +11,8 @@ export function formatCount(count: number, noun: string): string {
 export function formatList(items: string[]): string {
   return items.length < 2 ? items.join("") : `${items.slice(0, -1).join(", ")} and ${items.at(-1)}`;
 }
+
+/** Joins the non-empty `labels` with commas. */
+export function joinLabels(...labels: (string | false | null | undefined)[]): string {
+  return labels.filter(Boolean).join(", ");
+}

@@ -9,10 +9,17 @@ function subscribeToClock(onTick: () => void): () => void {
   return () => clearInterval(interval);
 }
 
-/** Returns a value derived from the current time, and re-renders only when that value changes. */
+function skipSubscription(): () => void {
+  return () => undefined;
+}
+
+/** Returns a value derived from the current time. While `isLive`, a change in it re-renders. */
 export function useClockValue<Value extends string | number>(
   deriveValue: (now: Timestamp) => Value,
+  isLive = true,
 ): Value {
   const { getTime } = useServices();
-  return useSyncExternalStore(subscribeToClock, () => deriveValue(getTime()));
+  return useSyncExternalStore(isLive ? subscribeToClock : skipSubscription, () =>
+    deriveValue(getTime()),
+  );
 }

@@ -14,6 +14,7 @@ import { useAppStore } from "@/hooks/use-store";
 import { CheckInScreen } from "@/screens/check-in-screen";
 import { CleanupScreen } from "@/screens/cleanup-screen";
 import { CookingScreen } from "@/screens/cooking-screen";
+import { ExactAlarmsSheet } from "@/screens/exact-alarms-sheet";
 import { ExcludedDinnersScreen } from "@/screens/excluded-dinners-screen";
 import { FinishCookingSheet } from "@/screens/finish-cooking-sheet";
 import { InfoScreen } from "@/screens/info-screen";
@@ -103,6 +104,7 @@ export function RootNavigator({
           <Stack.Screen name="SessionChecklist" component={SessionChecklistSheet} />
           <Stack.Screen name="LeaveCooking" component={LeaveCookingSheet} />
           <Stack.Screen name="FinishCooking" component={FinishCookingSheet} />
+          <Stack.Screen name="ExactAlarms" component={ExactAlarmsSheet} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -27,6 +27,7 @@ export type RootRoutes = {
   SessionChecklist: undefined;
   LeaveCooking: undefined;
   FinishCooking: undefined;
+  ExactAlarms: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { twJoin } from "tailwind-merge";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { Touchable } from "@/components/ui/touchable";
+import { TAB_ROLE, Touchable } from "@/components/ui/touchable";
 import { HomeScreen } from "@/screens/home-screen";
 import { KitchenScreen } from "@/screens/kitchen-screen";
 import { SettingsScreen } from "@/screens/settings-screen";
@@ -31,7 +31,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={name}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}

@@ -11,7 +11,7 @@ import { PictureTile } from "@/components/ui/picture";
 import { Row } from "@/components/ui/row";
 import { Screen, ScreenBody, ScreenFooter } from "@/components/ui/screen";
 import { TitleHero } from "@/components/ui/title-hero";
-import { useScreenState } from "@/hooks/use-screen-state";
+import { useStateOrGoBack } from "@/hooks/use-state-or-go-back";
 import { useServices } from "@/hooks/use-services";
 import { useAppDispatch } from "@/hooks/use-store";
 import type { RootScreenProps } from "@/navigation/routes";
@@ -21,7 +21,7 @@ import { clearSession } from "@/store/cooking/cooking-slice";
 export function CleanupScreen({ navigation }: RootScreenProps<"Cleanup">): ReactElement | null {
   const dispatch = useAppDispatch();
   const { catalog } = useServices();
-  const session = useScreenState(selectDoneSession);
+  const session = useStateOrGoBack(selectDoneSession);
 
   useEffect(
     () => navigation.addListener("beforeRemove", () => dispatch(clearSession())),

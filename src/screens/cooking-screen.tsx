@@ -1,9 +1,8 @@
-import { useFocusEffect, useNavigation } from "@react-navigation/native";
-import { useCallback, type ReactElement } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, type ReactElement } from "react";
 import { View } from "react-native";
 import { getDinner } from "@/catalog/lookup";
 import type { Dinner } from "@/catalog/types";
-import { useAlarmAnnouncement } from "@/components/cooking/alarm-banner";
 import { StepPage } from "@/components/cooking/step-page";
 import { TimerPills } from "@/components/cooking/timer-pills";
 import { Button } from "@/components/ui/button";
@@ -16,28 +15,28 @@ import { Touchable } from "@/components/ui/touchable";
 import type { CookSession } from "@/domain/cooking/session";
 import { estimateReadyAt } from "@/domain/cooking/timeline";
 import { formatClockTime } from "@/domain/format-time";
+import { useAlarmAnnouncement } from "@/hooks/use-alarm-announcement";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useBackHandler } from "@/hooks/use-back-handler";
 import { useClockValue } from "@/hooks/use-clock-value";
-import { useScreenState } from "@/hooks/use-screen-state";
+import { useStateOrGoBack } from "@/hooks/use-state-or-go-back";
+import { useFinishCooking } from "@/hooks/use-finish-cooking";
 import { useServices } from "@/hooks/use-services";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
-import { resetStack } from "@/navigation/reset-stack";
 import { selectCookingSession, selectHasRunningTimer } from "@/store/cooking/cooking-selectors";
 import { setStepIndex } from "@/store/cooking/cooking-slice";
-import { finishCooking } from "@/store/cooking/cooking-thunks";
+import { selectShouldOfferExactAlarms } from "@/store/notifications/notification-selectors";
 
 export function CookingScreen(): ReactElement {
   const { keepAwake } = useServices();
-  const session = useScreenState(selectCookingSession);
+  const session = useStateOrGoBack(selectCookingSession);
   useAlarmAnnouncement();
 
-  useFocusEffect(
-    useCallback(() => {
-      keepAwake.start();
-      return () => keepAwake.stop();
-    }, [keepAwake]),
-  );
+  // Only sheets ever cover this screen, and the display must stay on under them too.
+  useEffect(() => {
+    keepAwake.start();
+    return () => keepAwake.stop();
+  }, [keepAwake]);
 
   return <Screen>{session && <CookingSteps session={session} />}</Screen>;
 }
@@ -45,7 +44,10 @@ export function CookingScreen(): ReactElement {
 function CookingSteps({ session }: { session: CookSession }): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const { catalog, Pager } = useServices();
+  const finishCooking = useFinishCooking();
+  const { catalog, notifications, Pager } = useServices();
+  const shouldOfferExactAlarms =
+    useAppSelector(selectShouldOfferExactAlarms) && notifications.requiresExactAlarmSetting;
   const hasRunningTimer = useAppSelector(selectHasRunningTimer);
   const { stepIndex, servings } = session;
   const dinner = getDinner(catalog, session.dinnerId);
@@ -53,14 +55,13 @@ function CookingSteps({ session }: { session: CookSession }): ReactElement {
 
   const showStep = (index: number): void => void dispatch(setStepIndex(index));
   const confirmLeaving = (): void => navigation.navigate("LeaveCooking");
-  const finishDinner = (): void => {
-    if (hasRunningTimer) {
-      navigation.navigate("FinishCooking");
-    } else {
-      dispatch(finishCooking());
-      navigation.dispatch(resetStack("Cleanup"));
-    }
-  };
+  const finishDinner = hasRunningTimer
+    ? (): void => navigation.navigate("FinishCooking")
+    : finishCooking;
+
+  useEffect(() => {
+    if (shouldOfferExactAlarms) navigation.navigate("ExactAlarms");
+  }, [shouldOfferExactAlarms, navigation]);
 
   useBackHandler(hasRunningTimer, confirmLeaving);
   useAnnouncement(`Step ${stepIndex + 1}. ${dinner.steps[stepIndex]?.text}`);

@@ -11,7 +11,7 @@ import { Picture } from "@/components/ui/picture";
 import { Screen, ScreenBody, ScreenFooter } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { useLayoutClass } from "@/hooks/use-layout-class";
-import { useScreenState } from "@/hooks/use-screen-state";
+import { useStateOrGoBack } from "@/hooks/use-state-or-go-back";
 import { useServices } from "@/hooks/use-services";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
 import { resetStack } from "@/navigation/reset-stack";
@@ -27,7 +27,7 @@ export function PrepChecklistScreen({
   const dispatch = useAppDispatch();
   const { catalog } = useServices();
   const { isNarrow } = useLayoutClass();
-  const session = useScreenState(selectReadySession);
+  const session = useStateOrGoBack(selectReadySession);
   const isEnergyEmpty = useAppSelector((state) => selectLastCheckIn(state)?.energy === "empty");
   if (!session) return null;
 

@@ -5,7 +5,7 @@ import { ServingsControl } from "@/components/cooking/servings-control";
 import { Button } from "@/components/ui/button";
 import { RowList } from "@/components/ui/card";
 import { Sheet } from "@/components/ui/sheet";
-import { useScreenState } from "@/hooks/use-screen-state";
+import { useStateOrGoBack } from "@/hooks/use-state-or-go-back";
 import { useServices } from "@/hooks/use-services";
 import { useAppDispatch } from "@/hooks/use-store";
 import type { RootScreenProps } from "@/navigation/routes";
@@ -17,7 +17,7 @@ export function SessionChecklistSheet({
 }: RootScreenProps<"SessionChecklist">): ReactElement | null {
   const dispatch = useAppDispatch();
   const { catalog } = useServices();
-  const session = useScreenState(selectCookingSession);
+  const session = useStateOrGoBack(selectCookingSession);
   if (!session) return null;
 
   const dinner = getDinner(catalog, session.dinnerId);

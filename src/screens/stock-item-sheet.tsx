@@ -13,7 +13,7 @@ import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { calculateCookBy } from "@/domain/stock/cook-by";
 import { useLayoutClass } from "@/hooks/use-layout-class";
-import { useScreenState } from "@/hooks/use-screen-state";
+import { useStateOrGoBack } from "@/hooks/use-state-or-go-back";
 import { useServices } from "@/hooks/use-services";
 import { useAppDispatch } from "@/hooks/use-store";
 import type { RootScreenProps } from "@/navigation/routes";
@@ -27,7 +27,7 @@ export function StockItemSheet({
   const dispatch = useAppDispatch();
   const { catalog } = useServices();
   const { isCompact } = useLayoutClass();
-  const item = useScreenState((state) => selectStockItem(state, route.params));
+  const item = useStateOrGoBack((state) => selectStockItem(state, route.params));
   if (!item) return null;
 
   const ingredient = getIngredient(catalog, item.ingredientId);

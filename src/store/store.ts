@@ -28,7 +28,7 @@ export function createAppStore(services: Services): AppStore {
   listenForDeadlines(listeners.startListening);
   listenForAlarms(listeners.startListening);
   listenForUndoOffers(listeners.startListening);
-  listenForNotificationChanges(listeners.startListening);
+  listenForNotificationChanges(listeners.startListening, services.notifications);
 
   return configureStore({
     reducer: createRootReducer(services.catalog),

@@ -7,9 +7,9 @@ import { useAnnouncement } from "@/hooks/use-announcement";
 import { useLayoutClass } from "@/hooks/use-layout-class";
 import { OptionCard } from "../ui/option-card";
 import { Picture } from "../ui/picture";
-import { Reveal } from "../ui/reveal";
+import { FadeInView } from "../ui/fade-in-view";
 import { Text } from "../ui/text";
-import { Tick } from "../ui/tick";
+import { SelectionIndicator } from "../ui/selection-indicator";
 import { getAnswerText, QUESTIONS, type AnswerText } from "./questions";
 
 interface QuestionProps {
@@ -27,11 +27,14 @@ export function Question({ constraint, answer, onAnswer }: QuestionProps): React
   return (
     <>
       {!isCompact && (
-        <View className="min-h-20 grow items-center justify-center">
-          <View className="absolute aspect-square h-full max-h-[220px] rounded-full bg-hero">
-            <Reveal key={illustration} style={StyleSheet.absoluteFill}>
-              <Picture source={ILLUSTRATIONS[illustration]} />
-            </Reveal>
+        <View className="min-h-20 grow justify-center">
+          {/* Yoga applies an aspect ratio before a maximum height, so the parent holds the maximum. */}
+          <View className="max-h-[220px] grow items-center">
+            <View className="absolute aspect-square h-full rounded-full bg-hero">
+              <FadeInView key={illustration} style={StyleSheet.absoluteFill}>
+                <Picture source={ILLUSTRATIONS[illustration]} />
+              </FadeInView>
+            </View>
           </View>
         </View>
       )}
@@ -77,7 +80,7 @@ function AnswerCard({ text, isSelected, onSelect }: AnswerCardProps): ReactEleme
           {text.description}
         </Text>
       </View>
-      <Tick shape="radio" isChecked={isSelected} />
+      <SelectionIndicator shape="radio" isChecked={isSelected} />
     </OptionCard>
   );
 }

@@ -5,14 +5,13 @@ import { INGREDIENT_PICTURES } from "@/catalog/pictures/ingredient-pictures";
 import type { DinnerIngredient } from "@/catalog/types";
 import { scaleQuantity } from "@/domain/cooking/quantity";
 import { getAvailability, type Availability } from "@/domain/stock/inventory";
-import { capitalizeFirst } from "@/domain/text";
+import { capitalizeFirst, joinLabels } from "@/domain/text";
 import { useServices } from "@/hooks/use-services";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
 import { selectSession } from "@/store/cooking/cooking-selectors";
 import { toggleChecklistItem } from "@/store/cooking/cooking-slice";
 import { selectInventory } from "@/store/stock/stock-selectors";
 import { ChecklistRow } from "../ui/checklist-row";
-import { joinLabels } from "../ui/row";
 
 const AVAILABILITY_NOTES: Partial<Record<Availability, string>> = {
   thawable: "thaw it first",

@@ -6,17 +6,17 @@ import { DINNER_PICTURES } from "@/catalog/pictures/dinner-pictures";
 import { INGREDIENT_PICTURES } from "@/catalog/pictures/ingredient-pictures";
 import type { Dinner, DinnerIngredient, Step } from "@/catalog/types";
 import { scaleQuantity } from "@/domain/cooking/quantity";
+import { joinLabels } from "@/domain/text";
 import { useLayoutClass } from "@/hooks/use-layout-class";
 import { useServices } from "@/hooks/use-services";
 import { Card } from "../ui/card";
 import { Icon } from "../ui/icon";
 import { Panel } from "../ui/panel";
 import { Picture } from "../ui/picture";
-import { joinLabels } from "../ui/row";
 import { ScreenBody } from "../ui/screen";
 import { Text } from "../ui/text";
 import { TONES } from "../ui/tones";
-import { AlertNotice, AlertsToggle } from "./alert-controls";
+import { AlertsRow } from "./alerts-row";
 import { STEP_MODES } from "./step-modes";
 import { StepTimerView } from "./step-timer-view";
 
@@ -28,7 +28,7 @@ interface StepPageProps {
 }
 
 export function StepPage({ dinner, step, stepIndex, servings }: StepPageProps): ReactElement {
-  const { isCompact } = useLayoutClass();
+  const { isCompact, isLargeText } = useLayoutClass();
   const { label, icon, tone } = STEP_MODES[step.mode];
   const color = TONES[tone].foreground;
   const { timerSec } = step;
@@ -36,8 +36,17 @@ export function StepPage({ dinner, step, stepIndex, servings }: StepPageProps): 
     step.ingredientIds.includes(ingredientId),
   );
 
+  // Large timer controls would push the instruction off the screen.
+  const isTextFirst = isLargeText && timerSec !== null;
+  const instruction = (
+    <Text variant={isCompact ? "stepCompact" : "step"} className="py-1">
+      {step.text}
+    </Text>
+  );
+
   return (
     <ScreenBody>
+      {isTextFirst && instruction}
       <Panel
         tone={tone}
         className={twJoin(
@@ -60,7 +69,7 @@ export function StepPage({ dinner, step, stepIndex, servings }: StepPageProps): 
             color={color}
           />
         )}
-        {timerSec !== null && !isCompact && <AlertsToggle color={color} />}
+        {timerSec !== null && !isCompact && <AlertsRow color={color} />}
         {timerSec === null && !isCompact && (
           <View className="min-h-20 grow">
             <View className="absolute inset-0">
@@ -69,9 +78,7 @@ export function StepPage({ dinner, step, stepIndex, servings }: StepPageProps): 
           </View>
         )}
       </Panel>
-      <Text variant={isCompact ? "stepCompact" : "step"} className="py-1">
-        {step.text}
-      </Text>
+      {!isTextFirst && instruction}
       {entries.length > 0 && (
         <View className="flex-row flex-wrap gap-2.5">
           {entries.map((entry) => (
@@ -79,12 +86,7 @@ export function StepPage({ dinner, step, stepIndex, servings }: StepPageProps): 
           ))}
         </View>
       )}
-      {timerSec !== null && <AlertNotice />}
-      {timerSec !== null && isCompact && (
-        <Panel tone={tone} className="rounded-card px-4 py-1">
-          <AlertsToggle color={color} />
-        </Panel>
-      )}
+      {timerSec !== null && isCompact && <AlertsRow color={color} />}
     </ScreenBody>
   );
 }

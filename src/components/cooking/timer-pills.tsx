@@ -1,14 +1,15 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { twJoin } from "tailwind-merge";
 import { dismissTimer, getRemainingSec, isDismissed } from "@/domain/cooking/timer";
 import { formatCountdown } from "@/domain/format-time";
+import { joinLabels } from "@/domain/text";
 import { useClockValue } from "@/hooks/use-clock-value";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
 import { selectLabelledTimers, type LabelledTimer } from "@/store/cooking/cooking-selectors";
 import { showTimerStep, updateTimer } from "@/store/cooking/cooking-thunks";
 import { Icon } from "../ui/icon";
-import { joinLabels } from "../ui/row";
 import { Text } from "../ui/text";
 import { Touchable } from "../ui/touchable";
 
@@ -56,9 +57,11 @@ function TimerPill({
   label,
   onPress,
 }: LabelledTimer & { onPress: () => void }): ReactElement {
+  const isFocused = useIsFocused();
   const isFinished = timer.status === "finished";
-  const time = useClockValue((now) =>
-    isFinished ? "done" : formatCountdown(getRemainingSec(timer, now)),
+  const time = useClockValue(
+    (now) => (isFinished ? "done" : formatCountdown(getRemainingSec(timer, now))),
+    isFocused,
   );
   const color = isFinished ? "onAccent" : "secondary";
   return (

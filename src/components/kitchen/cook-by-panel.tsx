@@ -18,7 +18,7 @@ import { useTheme } from "../ui/theme-provider";
 import { TONES, type Tone } from "../ui/tones";
 import { OVERDUE_ADVICE, THAWING_ADVICE } from "./cook-by-text";
 
-const STATUS_TONES = { today: "accent", tomorrow: "warning", later: "secondary" } as const;
+const PANEL_TONES = { today: "accent", tomorrow: "warning", later: "secondary" } as const;
 
 interface Milestone {
   date: CalendarDate;
@@ -74,7 +74,7 @@ export function CookByPanel({
     );
   }
 
-  const tone = STATUS_TONES[status];
+  const tone = PANEL_TONES[status];
   const color = TONES[tone].foreground;
   const storageLimit = addDays(item.addedOn, storageDays);
   const explanation =

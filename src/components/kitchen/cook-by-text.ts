@@ -8,7 +8,7 @@ export const OVERDUE_ADVICE = "If in doubt, throw it out.";
 export const THAWING_ADVICE =
   "Thaw in the fridge, the microwave or cold water, never on the counter.";
 
-const STATUS_TONES: Record<CookByStatus, Tone> = {
+const CHIP_TONES: Record<CookByStatus, Tone> = {
   overdue: "neutral",
   today: "accent",
   tomorrow: "warning",
@@ -23,7 +23,7 @@ interface CookByText {
 
 export function describeCookBy(cookBy: CalendarDate, today: CalendarDate): CookByText {
   const status = getCookByStatus(cookBy, today);
-  const tone = STATUS_TONES[status];
+  const tone = CHIP_TONES[status];
   if (status === "overdue")
     return { label: "Check before use", spokenLabel: "check before use", tone };
 

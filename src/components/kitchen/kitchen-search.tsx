@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from "react";
 import { KeyboardAvoidingView, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { searchIngredients } from "@/domain/stock/search";
 import { getStorageLocations } from "@/domain/stock/stock-item";
 import { useServices } from "@/hooks/use-services";
@@ -12,7 +11,6 @@ import { UndoToast } from "./undo-toast";
 
 export function KitchenSearch({ onClose }: { onClose: () => void }): ReactElement {
   const { catalog } = useServices();
-  const { top } = useSafeAreaInsets();
   const [query, setQuery] = useState("");
   const tiles = searchIngredients([...catalog.ingredientsById.values()], query).flatMap(
     (ingredient) =>
@@ -24,7 +22,7 @@ export function KitchenSearch({ onClose }: { onClose: () => void }): ReactElemen
   );
 
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={{ flex: 1 }}>
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <View className="flex-row items-center gap-3 px-5 pb-2 pt-3">
         <SearchField label="Search your kitchen" value={query} onChange={setQuery} />
         <RoundButton icon="close" label="Close search" onPress={onClose} />

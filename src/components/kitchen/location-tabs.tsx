@@ -53,7 +53,7 @@ function LocationTabBar({ state, navigation }: BottomTabBarProps): ReactElement 
     <View className="z-10 px-5 pb-2">
       <SegmentedControl
         label="Where it’s kept"
-        segmentRole="tab"
+        isTabList
         segments={SEGMENTS}
         selectedValue={STORAGE_LOCATIONS[state.index] ?? "fridge"}
         onSelect={(location) => navigation.navigate(location)}

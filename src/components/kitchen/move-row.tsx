@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import type { Ingredient } from "@/catalog/types";
-import { planMove } from "@/domain/stock/move";
+import { getMoveDestination, planMove } from "@/domain/stock/move";
 import type { StockItem } from "@/domain/stock/stock-item";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
 import { selectToday } from "@/store/selectors";
@@ -12,7 +12,6 @@ import { MenuRow, Row } from "../ui/row";
 import { LOCATION_ICONS } from "./location-tabs";
 
 const REFUSAL_MESSAGES = {
-  notFreezable: "It doesn’t freeze well",
   thawed: "It has already been thawed once",
   overdue: "It’s past its cook-by day",
 };
@@ -55,12 +54,13 @@ export function MoveRow({
     );
   }
 
+  const destination = getMoveDestination(item, ingredient);
   const isFrozen = item.location === "freezer";
   const clockNote = isFrozen ? "Starts its cook-by clock" : "Stops its cook-by clock";
   return (
     <MenuRow
-      leading={LOCATION_ICONS[isFrozen ? ingredient.location : "freezer"]}
-      title={isFrozen ? `Move to ${ingredient.location}` : "Freeze"}
+      leading={LOCATION_ICONS[destination]}
+      title={isFrozen ? `Move to ${destination}` : "Freeze"}
       subtitle={ingredient.tracked ? clockNote : undefined}
       onPress={plan.type === "replacesOverdue" ? () => setIsConfirming(true) : moveItem}
     />

@@ -5,22 +5,19 @@ import { twJoin } from "tailwind-merge";
 import { INGREDIENT_PICTURES } from "@/catalog/pictures/ingredient-pictures";
 import type { Ingredient, StorageLocation } from "@/catalog/types";
 import { calculateCookBy, isOverdue } from "@/domain/stock/cook-by";
-import { capitalizeFirst } from "@/domain/text";
+import { capitalizeFirst, joinLabels } from "@/domain/text";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
 import { selectToday } from "@/store/selectors";
 import { selectStockItem } from "@/store/stock/stock-selectors";
-import { toggleStockItem } from "@/store/stock/stock-thunks";
+import { addStockItems, toggleStockItem } from "@/store/stock/stock-thunks";
 import { Chip } from "../ui/chip";
 import { Icon } from "../ui/icon";
 import { Picture } from "../ui/picture";
-import { Reveal } from "../ui/reveal";
-import { joinLabels } from "../ui/row";
+import { FadeInView } from "../ui/fade-in-view";
 import { Text } from "../ui/text";
 import { useTheme } from "../ui/theme-provider";
 import { Touchable } from "../ui/touchable";
 import { describeCookBy } from "./cook-by-text";
-
-const DETAIL_ACTIONS = [{ name: "longpress", label: "Dates and details" }];
 
 export interface StockTileProps {
   ingredient: Ingredient;
@@ -42,7 +39,7 @@ export function StockTile({ ingredient, location, showsLocation }: StockTileProp
   const isItemOverdue = isOverdue(cookBy, today);
   const toggleItem = (): void => dispatch(toggleStockItem(key));
   const openDetail = (): void => {
-    if (!item) toggleItem();
+    if (!item) dispatch(addStockItems([key], `${ingredient.name} added`));
     navigation.navigate("StockItem", key);
   };
 
@@ -52,7 +49,9 @@ export function StockTile({ ingredient, location, showsLocation }: StockTileProp
         role="checkbox"
         aria-label={joinLabels(ingredient.name, showsLocation && location, cookByText?.spokenLabel)}
         aria-checked={item !== null}
-        accessibilityActions={DETAIL_ACTIONS}
+        accessibilityActions={[
+          { name: "longpress", label: item ? "Dates and details" : "Add and set dates" },
+        ]}
         onAccessibilityAction={openDetail}
         isRepeatable
         onPress={toggleItem}
@@ -130,11 +129,11 @@ function StatusLabel({
 
 function StockBadge({ isOverdue }: { isOverdue: boolean }): ReactElement {
   return (
-    <Reveal initialScale={0.4} style={{ position: "absolute", top: 6, right: 6 }}>
+    <FadeInView initialScale={0.4} style={{ position: "absolute", top: 6, right: 6 }}>
       <Icon
         name={isOverdue ? "alert-circle" : "check-circle"}
         color={isOverdue ? "textSecondary" : "secondary"}
       />
-    </Reveal>
+    </FadeInView>
   );
 }

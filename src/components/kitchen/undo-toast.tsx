@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
 import { undoStockChange } from "@/store/stock/stock-slice";
-import { Reveal } from "../ui/reveal";
+import { FadeInView } from "../ui/fade-in-view";
 import { Text } from "../ui/text";
 import { TextButton } from "../ui/text-button";
 
@@ -18,13 +18,13 @@ export function UndoToast(): ReactElement | null {
   if (!message) return null;
 
   return (
-    <Reveal style={{ position: "absolute", left: 20, right: 20, bottom: 12 }}>
+    <FadeInView style={{ position: "absolute", left: 20, right: 20, bottom: 12 }}>
       <View className="flex-row items-center gap-2 rounded-button bg-textPrimary py-0.5 pl-4 pr-2">
         <Text variant="smallLabel" color="background" className="flex-1 py-2">
           {message}
         </Text>
         <TextButton label="Undo" color="hero" onPress={() => dispatch(undoStockChange())} />
       </View>
-    </Reveal>
+    </FadeInView>
   );
 }

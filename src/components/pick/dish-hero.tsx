@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View, type ImageRequireSource } from "react-native";
 import { useLayoutClass } from "@/hooks/use-layout-class";
 import { Picture } from "../ui/picture";
-import { Reveal } from "../ui/reveal";
+import { FadeInView } from "../ui/fade-in-view";
 import { BackButton } from "../ui/round-button";
 import { Hero } from "../ui/screen";
 
@@ -16,9 +16,9 @@ export function DishHero({ picture, description, trailing }: DishHeroProps): Rea
   const { isCompact } = useLayoutClass();
   return (
     <Hero className={isCompact ? "min-h-[170px]" : "min-h-[284px]"}>
-      <Reveal style={{ position: "absolute", top: 4, bottom: 4, left: 36, right: 36 }}>
+      <FadeInView style={{ position: "absolute", top: 4, bottom: 4, left: 36, right: 36 }}>
         <Picture source={picture} description={description} />
-      </Reveal>
+      </FadeInView>
       <View className="flex-row justify-between">
         <BackButton />
         {trailing}

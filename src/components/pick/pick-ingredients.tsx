@@ -6,7 +6,7 @@ import { INGREDIENT_PICTURES } from "@/catalog/pictures/ingredient-pictures";
 import type { Catalog, DinnerIngredient } from "@/catalog/types";
 import { scaleQuantity } from "@/domain/cooking/quantity";
 import { isMissing, type Candidate, type Requirement } from "@/domain/picking/candidate";
-import { formatList } from "@/domain/text";
+import { formatList, joinLabels } from "@/domain/text";
 import { useLayoutClass } from "@/hooks/use-layout-class";
 import { useServices } from "@/hooks/use-services";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
@@ -19,7 +19,6 @@ import { Icon } from "../ui/icon";
 import { Notice } from "../ui/notice";
 import { Panel } from "../ui/panel";
 import { Picture } from "../ui/picture";
-import { joinLabels } from "../ui/row";
 import { Text } from "../ui/text";
 import { Touchable } from "../ui/touchable";
 
@@ -83,7 +82,7 @@ export function PickIngredients({
             From your kitchen
           </Text>
           {stockedLines.map((line) => (
-            <IngredientRow key={line.ingredientId} line={line} />
+            <IngredientLineView key={line.ingredientId} line={line} />
           ))}
         </Card>
       )}
@@ -140,7 +139,7 @@ function MissingList({ dinnerTitle, servings, lines }: MissingListProps): ReactE
             aria-label={joinLabels(line.phrase, line.note, actionLabel)}
             onPress={() => resolveLine(line)}
           >
-            <IngredientRow line={line}>
+            <IngredientLineView line={line}>
               {isLargeText ? (
                 <Icon name="plus-circle-outline" color="warning" />
               ) : (
@@ -150,7 +149,7 @@ function MissingList({ dinnerTitle, servings, lines }: MissingListProps): ReactE
                   </Text>
                 </View>
               )}
-            </IngredientRow>
+            </IngredientLineView>
           </Touchable>
         );
       })}
@@ -158,7 +157,7 @@ function MissingList({ dinnerTitle, servings, lines }: MissingListProps): ReactE
   );
 }
 
-function IngredientRow({
+function IngredientLineView({
   line,
   children,
 }: {

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import type { PlanId } from "@/domain/entitlement";
+import { joinLabels } from "@/domain/text";
 import { useLayoutClass } from "@/hooks/use-layout-class";
 import type { Plan } from "@/services/billing";
 import { Chip } from "../ui/chip";
 import { OptionCard } from "../ui/option-card";
-import { joinLabels } from "../ui/row";
 import { Text } from "../ui/text";
-import { Tick } from "../ui/tick";
+import { SelectionIndicator } from "../ui/selection-indicator";
 import { PLAN_TEXTS } from "./premium-text";
 
 interface PlanListProps {
@@ -30,7 +30,7 @@ export function PlanList({ plans, selectedId, onSelect }: PlanListProps): ReactE
             isSelected={id === selectedId}
             onSelect={() => onSelect(id)}
           >
-            <Tick shape="radio" isChecked={id === selectedId} />
+            <SelectionIndicator shape="radio" isChecked={id === selectedId} />
             <View className={isLargeText ? "flex-1" : "flex-1 flex-row items-center gap-2"}>
               <View className="shrink grow">
                 <View className="flex-row flex-wrap items-center gap-x-2">

@@ -3,13 +3,13 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { DINNER_PICTURES } from "@/catalog/pictures/dinner-pictures";
 import { getDinnerPool } from "@/domain/picking/filter";
+import { joinLabels } from "@/domain/text";
 import { useLayoutClass } from "@/hooks/use-layout-class";
 import { useServices } from "@/hooks/use-services";
 import { useAppSelector } from "@/hooks/use-store";
 import { selectIsPremium } from "@/store/selectors";
 import { Icon } from "../ui/icon";
 import { Picture } from "../ui/picture";
-import { joinLabels } from "../ui/row";
 import { Text } from "../ui/text";
 import { Touchable } from "../ui/touchable";
 

@@ -6,10 +6,7 @@ import {
   selectPermissionStatus,
   type PermissionStatus,
 } from "@/store/notifications/notification-selectors";
-import {
-  openExactAlarmSettings,
-  setNotificationSetting,
-} from "@/store/notifications/notification-thunks";
+import { setNotificationSetting } from "@/store/notifications/notification-thunks";
 import { RowCard, Section } from "../ui/card";
 import { MenuRow, SwitchRow } from "../ui/row";
 
@@ -56,7 +53,7 @@ export function AlertSettings(): ReactElement {
             leading="alarm"
             title="Get alerts on time"
             subtitle="Allow Lowflame under Alarms & reminders"
-            onPress={() => dispatch(openExactAlarmSettings())}
+            onPress={notifications.openExactAlarmSettings}
           />
         )}
       </RowCard>

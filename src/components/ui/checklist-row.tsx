@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { View, type ImageRequireSource } from "react-native";
+import { joinLabels } from "@/domain/text";
 import { useLayoutClass } from "@/hooks/use-layout-class";
 import { Picture } from "./picture";
-import { joinLabels } from "./row";
 import { Text } from "./text";
-import { Tick } from "./tick";
+import { SelectionIndicator } from "./selection-indicator";
 import { Touchable } from "./touchable";
 
 interface ChecklistRowProps {
@@ -51,7 +51,7 @@ export function ChecklistRow({
         ) : null}
       </View>
       {!isLargeText && amountText}
-      <Tick shape="checkbox" isChecked={isChecked} />
+      <SelectionIndicator shape="checkbox" isChecked={isChecked} />
     </Touchable>
   );
 }

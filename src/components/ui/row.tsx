@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
+import { joinLabels } from "@/domain/text";
 import { useLayoutClass } from "@/hooks/use-layout-class";
 import { Icon, IconTile, type IconName } from "./icon";
 import { Switch } from "./switch";
@@ -12,10 +13,6 @@ interface RowProps {
   /** An icon name, or an element such as a picture. */
   leading: IconName | ReactElement;
   trailing?: ReactNode;
-}
-
-export function joinLabels(...labels: (string | false | null | undefined)[]): string {
-  return labels.filter(Boolean).join(", ");
 }
 
 /** A non-interactive row. Large text takes the width of the decorative `leading`. */

@@ -79,6 +79,7 @@ export function ScreenFooter({
   return (
     <View
       className={twJoin("px-5", isRaised ? "rounded-t-sheet bg-surface pt-4" : "pt-2")}
+      testID="screen-footer"
       style={{ paddingBottom }}
     >
       {children}

@@ -5,14 +5,14 @@ import { useLayoutClass } from "@/hooks/use-layout-class";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 import { useTheme } from "./theme-provider";
-import { Touchable } from "./touchable";
+import { TAB_ROLE, Touchable } from "./touchable";
 
 interface SegmentedControlProps<Value> {
   label: string;
   segments: { value: Value; label: string; icon?: IconName }[];
   selectedValue: Value;
   onSelect: (value: Value) => void;
-  segmentRole?: "radio" | "tab";
+  isTabList?: boolean;
   isInsideCard?: boolean;
 }
 
@@ -21,12 +21,11 @@ export function SegmentedControl<Value>({
   segments,
   selectedValue,
   onSelect,
-  segmentRole = "radio",
+  isTabList = false,
   isInsideCard = false,
 }: SegmentedControlProps<Value>): ReactElement {
   const { shadows } = useTheme();
   const { isNarrow } = useLayoutClass();
-  const isTabList = segmentRole === "tab";
   return (
     <View
       role={isTabList ? "tablist" : "radiogroup"}
@@ -43,7 +42,7 @@ export function SegmentedControl<Value>({
         return (
           <Touchable
             key={segment.label}
-            role={segmentRole}
+            role={isTabList ? TAB_ROLE : "radio"}
             aria-label={segment.label}
             {...(isTabList ? { "aria-selected": isSelected } : { "aria-checked": isSelected })}
             isRepeatable

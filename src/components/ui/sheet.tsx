@@ -10,13 +10,13 @@ import { Pressable, ScrollView, View } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { joinLabels } from "@/domain/text";
 import { useLayoutClass } from "@/hooks/use-layout-class";
 import { useServices } from "@/hooks/use-services";
-import { joinLabels } from "./row";
-import { MOTION_TIMING } from "./reveal";
+import { MOTION_TIMING } from "./fade-in-view";
 import { useBottomPadding } from "./screen";
 import { Text } from "./text";
-import { usePressLock } from "./touchable";
+import { usePressLock } from "./press-lock";
 
 const ENTRY_OFFSET = 240;
 const DISMISS_OFFSET = 80;
@@ -41,7 +41,7 @@ export function Sheet({
   const { top } = useSafeAreaInsets();
   const { isLargeText } = useLayoutClass();
   const paddingBottom = useBottomPadding();
-  const tryAcquireLock = usePressLock();
+  const pressLock = usePressLock();
   const headingRef = useRef<View>(null);
   const offset = useSharedValue(ENTRY_OFFSET);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
@@ -55,7 +55,7 @@ export function Sheet({
   }, [setAccessibilityFocus, title]);
 
   const closeSheet = (): void => {
-    if (tryAcquireLock()) navigation.goBack();
+    if (pressLock.tryAcquire()) navigation.goBack();
   };
 
   const dragGesture = Gesture.Pan()
@@ -106,7 +106,7 @@ export function Sheet({
             </View>
           </GestureDetector>
           {/* Large text scrolls the heading, which would otherwise leave no height for the rows. */}
-          <ScrollView alwaysBounceVertical={false} contentContainerClassName="px-5">
+          <ScrollView key={title} alwaysBounceVertical={false} contentContainerClassName="px-5">
             {isLargeText && heading}
             {children}
           </ScrollView>

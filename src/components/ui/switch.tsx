@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import type { ColorName } from "@/theme";
-import { MOTION_TIMING } from "./reveal";
+import { MOTION_TIMING } from "./fade-in-view";
 import { useTheme } from "./theme-provider";
 
 const THUMB_SIZE = 24;

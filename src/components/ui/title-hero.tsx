@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from "react";
 import { View, type ImageRequireSource } from "react-native";
+import { twJoin } from "tailwind-merge";
 import { useLayoutClass } from "@/hooks/use-layout-class";
 import { Picture } from "./picture";
 import { Hero } from "./screen";
@@ -28,13 +29,20 @@ export function TitleHero({
             <Text role="heading" variant={isCompact ? "title" : "display"}>
               {title}
             </Text>
-            <Text>{subtitle}</Text>
+            {!(isCompact && children) && <Text>{subtitle}</Text>}
           </View>
         </View>
         {!isLargeText && (
-          <View className="mb-3 ml-4 flex-1 justify-center">
-            <View className="absolute left-0 aspect-square h-full max-h-[360px] min-h-[200px]">
-              <Picture source={picture} />
+          <View className="mb-2 ml-4 flex-1 justify-center">
+            <View className="max-h-[360px] grow">
+              <View
+                className={twJoin(
+                  "absolute aspect-square h-full",
+                  isCompact ? "-right-4" : "left-0",
+                )}
+              >
+                <Picture source={picture} />
+              </View>
             </View>
           </View>
         )}

@@ -1,4 +1,4 @@
-import type { Ingredient } from "@/catalog/types";
+import type { Ingredient, StorageLocation } from "@/catalog/types";
 import { addDays, type CalendarDate } from "../time";
 import { calculateCookBy, getStorageDays, isOverdue } from "./cook-by";
 import { findStockItem, type StockChange, type StockItem } from "./stock-item";
@@ -7,23 +7,27 @@ export type MovePlan =
   | { type: "allowed"; change: StockChange }
   /** `change` discards an overdue item at the destination, so the user must confirm it. */
   | { type: "replacesOverdue"; change: StockChange }
-  | { type: "refused"; reason: "notFreezable" | "thawed" | "overdue" };
+  | { type: "refused"; reason: "thawed" | "overdue" };
 
-/** Plans the move of `item` into the freezer, or from the freezer to its usual location. */
+/** A freezable item moves between the freezer and its ingredient's usual location. */
+export function getMoveDestination(item: StockItem, ingredient: Ingredient): StorageLocation {
+  return item.location === "freezer" ? ingredient.location : "freezer";
+}
+
+/** Plans the move of `item`, whose `ingredient` must be freezable, to its other location. */
 export function planMove(
   stock: StockItem[],
   item: StockItem,
   ingredient: Ingredient,
   today: CalendarDate,
 ): MovePlan {
-  if (!ingredient.isFreezable) return { type: "refused", reason: "notFreezable" };
   if (isOverdue(calculateCookBy(item, ingredient), today)) {
     return { type: "refused", reason: "overdue" };
   }
   if (ingredient.tracked && item.isThawed) return { type: "refused", reason: "thawed" };
 
   const isThawed = item.location === "freezer";
-  const location = isThawed ? ingredient.location : "freezer";
+  const location = getMoveDestination(item, ingredient);
   const movedItem: StockItem = { ...item, location, addedOn: today, packDate: null, isThawed };
   const existingItem = findStockItem(stock, movedItem);
   if (!existingItem) return { type: "allowed", change: { removed: [item], added: [movedItem] } };

@@ -39,6 +39,12 @@ export function applyStockChange(stock: StockItem[], change: StockChange): Stock
   return [...stock.filter((item) => !findStockItem(replacedItems, item)), ...change.added];
 }
 
+/** Returns true when both changes involve an item with the same key. */
+export function doChangesOverlap(first: StockChange, second: StockChange): boolean {
+  const secondItems = [...second.removed, ...second.added];
+  return [...first.removed, ...first.added].some((item) => findStockItem(secondItems, item));
+}
+
 export function invertStockChange({ removed, added }: StockChange): StockChange {
   return { removed: added, added: removed };
 }

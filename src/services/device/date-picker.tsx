@@ -17,7 +17,7 @@ function getDateBounds({ minimum, maximum }: DatePickerProps): {
 }
 
 /** Uses the imperative API, because the component reopens whenever a callback changes identity. */
-function AndroidDatePicker(props: DatePickerProps): null {
+export function AndroidDatePicker(props: DatePickerProps): null {
   const openDialog = useEffectEvent(() => {
     DateTimePickerAndroid.open({
       mode: "date",
@@ -32,7 +32,7 @@ function AndroidDatePicker(props: DatePickerProps): null {
 }
 
 /** The wheels report only changes, so a button confirms the date. */
-function IosDatePicker(props: DatePickerProps): ReactElement {
+export function IosDatePicker(props: DatePickerProps): ReactElement {
   const [draftDate, setDraftDate] = useState(() => dayjs(props.initialDate).toDate());
   return (
     <DatePickerFrame

@@ -32,7 +32,7 @@ export const cookingSlice = createSlice({
     toggleChecklistItem: ({ session }, action: PayloadAction<string>) => {
       if (session) session.checkedItemIds = toggleMember(session.checkedItemIds, action.payload);
     },
-    beginCooking: (state, { payload: now }: PayloadAction<Timestamp>) => {
+    markSessionStarted: (state, { payload: now }: PayloadAction<Timestamp>) => {
       if (state.session?.state !== "ready") return;
       state.session.state = "cooking";
       state.session.startedAt = now;
@@ -61,16 +61,17 @@ export const cookingSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder
-      .addCase(hydrateState, (_state, { payload: { session, cookedDinners } }) => ({
-        session,
+      .addCase(hydrateState, (state, { payload: { session, cookedDinners } }) => ({
+        // A repeated read must not end a dinner that was started after the first read failed.
+        session: state.session?.state === "cooking" ? state.session : session,
         cookedDinners,
       }))
       .addCase(advanceClock, (state, { payload: now }) => {
         if (!state.session) return;
         const { timers, startedAt } = state.session;
-        // Assigning by index keeps the array's identity when no timer changes.
         timers.forEach((timer, index) => {
-          timers[index] = advanceTimer(timer, now);
+          const advancedTimer = advanceTimer(timer, now);
+          if (advancedTimer !== timer) timers[index] = advancedTimer;
         });
         if (now >= startedAt + SESSION_LIFETIME_MS) state.session = null;
       });
@@ -82,7 +83,7 @@ export const {
   clearSession,
   setServings,
   toggleChecklistItem,
-  beginCooking,
+  markSessionStarted,
   setStepIndex,
   setTimer,
   cancelTimer,

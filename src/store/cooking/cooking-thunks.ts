@@ -1,16 +1,28 @@
+import { getDinner } from "@/catalog/lookup";
 import { findTimer } from "@/domain/cooking/session";
 import { advanceTimer, createTimer, type StepTimer } from "@/domain/cooking/timer";
-import { findItemToCook } from "@/domain/stock/inventory";
+import { buildInventory, findItemToCook } from "@/domain/stock/inventory";
 import type { StockItem } from "@/domain/stock/stock-item";
-import type { Timestamp } from "@/domain/time";
+import { toCalendarDate, type Timestamp } from "@/domain/time";
 import { selectPermissionStatus } from "../notifications/notification-selectors";
 import { requestPermission } from "../notifications/notification-thunks";
-import { selectInventory, selectStockItem } from "../stock/stock-selectors";
+import { selectStock, selectStockItem } from "../stock/stock-selectors";
 import { changeStock } from "../stock/stock-slice";
 import { removeStockItem } from "../stock/stock-thunks";
 import type { AppThunk } from "../types";
-import { selectReadySession, selectSessionDinner, selectTimers } from "./cooking-selectors";
-import { beginCooking, completeSession, setSession, setStepIndex, setTimer } from "./cooking-slice";
+import {
+  selectCookingSession,
+  selectReadySession,
+  selectSessionDinner,
+  selectTimers,
+} from "./cooking-selectors";
+import {
+  markSessionStarted,
+  completeSession,
+  setSession,
+  setStepIndex,
+  setTimer,
+} from "./cooking-slice";
 
 /** Replaces the session with a new one, unless the checklist for `dinnerId` is already open. */
 export function prepareDinner(dinnerId: string): AppThunk {
@@ -34,7 +46,7 @@ export function prepareDinner(dinnerId: string): AppThunk {
 
 export function startCooking(): AppThunk {
   return (dispatch, _getState, { getTime }) => {
-    dispatch(beginCooking(getTime()));
+    dispatch(markSessionStarted(getTime()));
   };
 }
 
@@ -71,9 +83,16 @@ export function showTimerStep(stepIndex: number): AppThunk {
 }
 
 export function finishCooking(): AppThunk {
-  return (dispatch, getState) => {
-    const inventory = selectInventory(getState());
-    const usedStockItems = (selectSessionDinner(getState())?.ingredients ?? []).flatMap(
+  return (dispatch, getState, { catalog }) => {
+    const session = selectCookingSession(getState());
+    if (!session) return;
+    // Stock is evaluated for the start date: the cooked pack may have become overdue since.
+    const inventory = buildInventory(
+      selectStock(getState()),
+      catalog,
+      toCalendarDate(session.startedAt),
+    );
+    const usedStockItems = getDinner(catalog, session.dinnerId).ingredients.flatMap(
       ({ ingredientId }) => findItemToCook(inventory, ingredientId) ?? [],
     );
     dispatch(completeSession(usedStockItems));

@@ -5,6 +5,8 @@ import { advanceClock } from "../actions";
 
 interface DeviceState {
   today: CalendarDate;
+  /** A selector that converts a local time to a timestamp takes this as an input. */
+  timeZoneOffsetMin: number;
   isForeground: boolean;
   /** Null until the permission has been read. */
   notificationPermission: NotificationPermission | null;
@@ -12,6 +14,7 @@ interface DeviceState {
 
 const initialState: DeviceState = {
   today: toCalendarDate(0),
+  timeZoneOffsetMin: 0,
   isForeground: true,
   notificationPermission: null,
 };
@@ -30,6 +33,7 @@ export const deviceSlice = createSlice({
   extraReducers: (builder) => {
     builder.addCase(advanceClock, (state, action) => {
       state.today = toCalendarDate(action.payload);
+      state.timeZoneOffsetMin = new Date(action.payload).getTimezoneOffset();
     });
   },
 });

@@ -3,6 +3,7 @@ import { formatList } from "@/domain/text";
 import { getTimestampAtHour } from "@/domain/time";
 import type { LocalNotification } from "@/services/notifications";
 import {
+  selectHasRunningTimer,
   selectLabelledTimers,
   selectSession,
   selectSessionDinner,
@@ -21,6 +22,12 @@ export function selectPermissionStatus({ device, settings }: RootState): Permiss
   return permission.canAskAgain && !settings.hasRequestedNotifications ? "undetermined" : "denied";
 }
 
+export const selectShouldOfferExactAlarms = (state: RootState): boolean =>
+  state.settings.alertsOn &&
+  !state.settings.hasSeenExactAlarmPrompt &&
+  selectPermissionStatus(state) === "granted" &&
+  selectHasRunningTimer(state);
+
 const selectTimerNotifications = createSelector(
   [selectLabelledTimers, selectSessionDinner, (state: RootState) => selectSession(state)?.id],
   (timers, dinner, sessionId): LocalNotification[] =>
@@ -37,7 +44,7 @@ const selectTimerNotifications = createSelector(
 );
 
 const selectReminderNotifications = createSelector(
-  [selectDatedItems],
+  [selectDatedItems, (state: RootState) => state.device.timeZoneOffsetMin],
   (datedItems): LocalNotification[] =>
     [...new Set(datedItems.map(({ cookBy }) => cookBy))].map((date) => {
       const foodNames = datedItems

@@ -33,10 +33,3 @@ export function setNotificationSetting(
     }
   };
 }
-
-export function openExactAlarmSettings(): AppThunk {
-  return (dispatch, _getState, { notifications }) => {
-    dispatch(updateSettings({ hasSeenExactAlarmPrompt: true }));
-    notifications.openExactAlarmSettings();
-  };
-}

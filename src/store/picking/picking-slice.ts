@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { CheckIn } from "@/domain/picking/check-in";
 import { PICK_LIFETIME_MS, type DinnerPick } from "@/domain/picking/pick";
 import { advanceClock, hydrateState } from "../actions";
-import { beginCooking } from "../cooking/cooking-slice";
+import { markSessionStarted } from "../cooking/cooking-slice";
 import { MAX_HISTORY_LENGTH } from "../storage/document";
 
 interface PickingState {
@@ -34,7 +34,7 @@ export const pickingSlice = createSlice({
       .addCase(advanceClock, (state, { payload: now }) => {
         if (state.pick && now >= state.pick.pickedAt + PICK_LIFETIME_MS) state.pick = null;
       })
-      .addCase(beginCooking, (state) => {
+      .addCase(markSessionStarted, (state) => {
         state.pick = null;
       });
   },

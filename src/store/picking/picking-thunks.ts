@@ -9,6 +9,7 @@ import { pickDinner } from "@/domain/picking/pick";
 import { applyRejection } from "@/domain/picking/rejection";
 import { relaxConstraint } from "@/domain/picking/relaxation";
 import { findItemToCook } from "@/domain/stock/inventory";
+import type { Timestamp } from "@/domain/time";
 import { excludeDinner } from "../settings/settings-slice";
 import { selectInventory } from "../stock/stock-selectors";
 import { addStockItems, removeStockItem } from "../stock/stock-thunks";
@@ -21,7 +22,8 @@ import {
 } from "./picking-selectors";
 import { savePick, tolerateMissingCount } from "./picking-slice";
 
-export function pickForCheckIn(checkIn: CheckIn): AppThunk {
+/** Picks a dinner for `checkIn`. Its lifetime counts from `pickedAt`, which defaults to now. */
+export function pickForCheckIn(checkIn: CheckIn, pickedAt?: Timestamp): AppThunk {
   return (dispatch, getState, { getTime, getRandomNumber }) => {
     const context = selectPickContext(getState());
     const history = getState().cooking.cookedDinners;
@@ -29,7 +31,7 @@ export function pickForCheckIn(checkIn: CheckIn): AppThunk {
     const pick = {
       checkInId: checkIn.id,
       dinnerId: dinner?.id ?? null,
-      pickedAt: getTime(),
+      pickedAt: pickedAt ?? getTime(),
       toleratedMissingCount: 0,
     };
     dispatch(savePick({ checkIn, pick }));

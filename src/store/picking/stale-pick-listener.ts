@@ -16,7 +16,7 @@ export function listenForStalePicks(startListening: AppStartListening): void {
       const pick = selectPick(getState());
       const checkIn = selectLastCheckIn(getState());
       if (pick && checkIn && isPickStale(pick, checkIn.criteria, selectPickContext(getState()))) {
-        dispatch(pickForCheckIn(checkIn));
+        dispatch(pickForCheckIn(checkIn, pick.pickedAt));
       }
     },
   });

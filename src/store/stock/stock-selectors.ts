@@ -1,4 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
+import { shallowEqual } from "react-redux";
+import { getIngredient } from "@/catalog/lookup";
 import { buildInventory, listDatedItems } from "@/domain/stock/inventory";
 import { findStockItem, type StockItem, type StockKey } from "@/domain/stock/stock-item";
 import { selectCatalog, selectToday } from "../selectors";
@@ -19,4 +21,11 @@ export const selectInventory = createSelector(
   buildInventory,
 );
 
-export const selectDatedItems = createSelector([selectStock, selectCatalog], listDatedItems);
+/** Keeps its identity when only untracked stock changes. */
+const selectTrackedItems = createSelector(
+  [selectStock, selectCatalog],
+  (stock, catalog) => stock.filter((item) => getIngredient(catalog, item.ingredientId).tracked),
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+);
+
+export const selectDatedItems = createSelector([selectTrackedItems, selectCatalog], listDatedItems);

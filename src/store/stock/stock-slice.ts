@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import {
   applyStockChange,
+  doChangesOverlap,
   invertStockChange,
   type StockChange,
   type StockItem,
@@ -24,6 +25,8 @@ export const stockSlice = createSlice({
       const { undoMessage, ...change } = action.payload;
       state.items = applyStockChange(state.items, change);
       if (undoMessage) state.undoOffer = { message: undoMessage, change };
+      else if (state.undoOffer && doChangesOverlap(state.undoOffer.change, change))
+        state.undoOffer = null;
     },
     undoStockChange: (state) => {
       if (!state.undoOffer) return;

@@ -4,7 +4,7 @@ import {
   type StockDateError,
   type StockDateField,
 } from "@/domain/stock/date-validation";
-import { planMove } from "@/domain/stock/move";
+import { getMoveDestination, planMove } from "@/domain/stock/move";
 import { createStockItem, type StockItem, type StockKey } from "@/domain/stock/stock-item";
 import { formatCount } from "@/domain/text";
 import { selectToday } from "../selectors";
@@ -53,8 +53,7 @@ export function moveStockItem(item: StockItem): AppThunk {
     const ingredient = getIngredient(catalog, item.ingredientId);
     const plan = planMove(selectStock(getState()), item, ingredient, selectToday(getState()));
     if (plan.type === "refused") return;
-    const destination = item.location === "freezer" ? ingredient.location : "freezer";
-    const undoMessage = `${ingredient.name} moved to the ${destination}`;
+    const undoMessage = `${ingredient.name} moved to the ${getMoveDestination(item, ingredient)}`;
     dispatch(changeStock({ ...plan.change, undoMessage }));
   };
 }

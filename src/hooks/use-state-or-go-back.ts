@@ -7,7 +7,9 @@ import { useAppSelector } from "./use-store";
  * Selects the state that a screen exists to show. When that state becomes null, the screen goes
  * back, and the last value stays on display during the transition.
  */
-export function useScreenState<Value>(selector: (state: RootState) => Value | null): Value | null {
+export function useStateOrGoBack<Value>(
+  selector: (state: RootState) => Value | null,
+): Value | null {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const isMissing = useAppSelector((state) => selector(state) === null);

@@ -11,17 +11,17 @@ import Animated, {
 /** Reanimated skips a timing animation when the system's Reduce Motion setting is on. */
 export const MOTION_TIMING = { duration: 240, easing: Easing.out(Easing.cubic) };
 
-interface RevealProps {
+interface FadeInViewProps {
   initialScale?: number;
   style?: ViewStyle;
 }
 
 /** Fades and scales its children in when it mounts. Change its `key` to replay it. */
-export function Reveal({
+export function FadeInView({
   initialScale = 0.92,
   style,
   children,
-}: PropsWithChildren<RevealProps>): ReactElement {
+}: PropsWithChildren<FadeInViewProps>): ReactElement {
   const progress = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),

@@ -2,15 +2,15 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { twJoin } from "tailwind-merge";
 import { Icon } from "./icon";
-import { Reveal } from "./reveal";
+import { FadeInView } from "./fade-in-view";
 
-interface TickProps {
+interface SelectionIndicatorProps {
   isChecked: boolean;
   shape: "checkbox" | "radio";
 }
 
 /** The visual part of a checkbox or radio button. The enclosing row is the control. */
-export function Tick({ isChecked, shape }: TickProps): ReactElement {
+export function SelectionIndicator({ isChecked, shape }: SelectionIndicatorProps): ReactElement {
   return (
     <View
       className={twJoin(
@@ -20,9 +20,9 @@ export function Tick({ isChecked, shape }: TickProps): ReactElement {
       )}
     >
       {isChecked && (
-        <Reveal initialScale={0.4}>
+        <FadeInView initialScale={0.4}>
           <Icon name="check-bold" color="onAccent" size={17} />
-        </Reveal>
+        </FadeInView>
       )}
     </View>
   );

@@ -1,6 +1,6 @@
-import { createSampleStock } from "../../dev/sample-kitchen";
-import { CATALOG } from "../../src/catalog/catalog";
-import type { CookSession } from "../../src/domain/cooking/session";
+import { createSampleStock } from "../dev/sample-kitchen";
+import { CATALOG } from "../src/catalog/catalog";
+import type { CookSession } from "../src/domain/cooking/session";
 import {
   createCheckIn,
   createCupboardItems,
@@ -11,8 +11,8 @@ import {
   PREMIUM_ENTITLEMENT,
   START_TIME,
   TODAY,
-} from "../../tests/factories";
-import type { AppPage, LaunchOptions } from "../app-page";
+} from "../tests/factories";
+import type { AppPage, LaunchOptions } from "./app-page";
 
 export interface Scene extends LaunchOptions {
   /** Buttons to press in order, or [name, role] pairs for other controls. */
