@@ -1,6 +1,8 @@
 declare global {
   /** The name of each component that has rendered, once per render. */
   var renderedComponentNames: string[];
+  /** `performance.now()` at the most recent commit. */
+  var lastCommitTime: number;
 }
 
 /**
@@ -23,7 +25,10 @@ export function installRenderRecorder() {
     __REACT_DEVTOOLS_GLOBAL_HOOK__: {
       supportsFiber: true,
       inject: () => 1,
-      onCommitFiberRoot: (_rendererId: number, root: any) => visitFiber(root.current),
+      onCommitFiberRoot: (_rendererId: number, root: any) => {
+        globalThis.lastCommitTime = performance.now();
+        visitFiber(root.current);
+      },
     },
   });
 }

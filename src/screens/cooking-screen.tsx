@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, type ReactElement } from "react";
+import { useDeferredValue, useEffect, type ReactElement } from "react";
 import { View } from "react-native";
 import { getDinner } from "@/catalog/lookup";
 import type { Dinner } from "@/catalog/types";
@@ -51,6 +51,7 @@ function CookingSteps({ session }: { session: CookSession }): ReactElement {
   const hasRunningTimer = useAppSelector(selectHasRunningTimer);
   const { stepIndex, servings } = session;
   const dinner = getDinner(catalog, session.dinnerId);
+  const deferredStepIndex = useDeferredValue(stepIndex, Infinity);
   const isLastStep = stepIndex === dinner.steps.length - 1;
 
   const showStep = (index: number): void => void dispatch(setStepIndex(index));
@@ -87,7 +88,7 @@ function CookingSteps({ session }: { session: CookSession }): ReactElement {
         {dinner.steps.map((step, index) => (
           <View key={index} aria-hidden={index !== stepIndex} className="flex-1">
             {/* A swipe can reveal only the adjacent pages. */}
-            {Math.abs(index - stepIndex) <= 1 && (
+            {(index === stepIndex || Math.abs(index - deferredStepIndex) <= 1) && (
               <StepPage dinner={dinner} step={step} stepIndex={index} servings={servings} />
             )}
           </View>

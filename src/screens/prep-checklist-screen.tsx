@@ -5,6 +5,7 @@ import { EquipmentRow, IngredientRow } from "@/components/cooking/prep-rows";
 import { ServingsControl } from "@/components/cooking/servings-control";
 import { Button } from "@/components/ui/button";
 import { RowCard } from "@/components/ui/card";
+import { Deferred } from "@/components/ui/deferred";
 import { PageHeader } from "@/components/ui/headers";
 import { Notice } from "@/components/ui/notice";
 import { Picture } from "@/components/ui/picture";
@@ -61,12 +62,14 @@ export function PrepChecklistScreen({
             <EquipmentRow key={id} equipmentId={id} />
           ))}
         </RowCard>
-        <RowCard>
-          {dinner.ingredients.map((entry) => (
-            <IngredientRow key={entry.ingredientId} entry={entry} servings={servings} />
-          ))}
-        </RowCard>
-        {!isEnergyEmpty && shortcuts}
+        <Deferred>
+          <RowCard>
+            {dinner.ingredients.map((entry) => (
+              <IngredientRow key={entry.ingredientId} entry={entry} servings={servings} />
+            ))}
+          </RowCard>
+          {!isEnergyEmpty && shortcuts}
+        </Deferred>
       </ScreenBody>
       <ScreenFooter isRaised>
         <Button

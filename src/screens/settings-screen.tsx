@@ -9,6 +9,7 @@ import {
 } from "@/components/settings/preference-sections";
 import { DISCLAIMER, INFO_PAGES } from "@/components/settings/info-pages";
 import { RowCard, Section } from "@/components/ui/card";
+import { Deferred } from "@/components/ui/deferred";
 import { MenuRow, Row } from "@/components/ui/row";
 import { Screen, ScreenBody } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
@@ -28,26 +29,28 @@ export function SettingsScreen(): ReactElement {
           Settings
         </Text>
         <PremiumCard />
-        <CookingSettings />
-        <AlertSettings />
-        <ApplianceSettings />
-        <AppearanceSettings />
-        <Section title="Good to know">
-          <RowCard>
-            <Row leading="information-outline" title="About the recipes" subtitle={DISCLAIMER} />
-            {INFO_TOPICS.map((topic) => (
-              <MenuRow
-                key={topic}
-                leading={INFO_PAGES[topic].icon}
-                title={INFO_PAGES[topic].title}
-                onPress={() => navigation.navigate("Info", { topic })}
-              />
-            ))}
-          </RowCard>
-        </Section>
-        <Text variant="caption" color="textSecondary" className="text-center">
-          {`Works offline. No account, ads or tracking. Version ${appVersion}`}
-        </Text>
+        <Deferred>
+          <CookingSettings />
+          <AlertSettings />
+          <ApplianceSettings />
+          <AppearanceSettings />
+          <Section title="Good to know">
+            <RowCard>
+              <Row leading="information-outline" title="About the recipes" subtitle={DISCLAIMER} />
+              {INFO_TOPICS.map((topic) => (
+                <MenuRow
+                  key={topic}
+                  leading={INFO_PAGES[topic].icon}
+                  title={INFO_PAGES[topic].title}
+                  onPress={() => navigation.navigate("Info", { topic })}
+                />
+              ))}
+            </RowCard>
+          </Section>
+          <Text variant="caption" color="textSecondary" className="text-center">
+            {`Works offline. No account, ads or tracking. Version ${appVersion}`}
+          </Text>
+        </Deferred>
       </ScreenBody>
     </Screen>
   );

@@ -109,6 +109,8 @@ describe("a running timer", () => {
 
   it("writes nothing to storage as it ticks", async () => {
     const services = await startFiveMinuteTimer();
+    // The launch refresh of the entitlement writes once, when the store replies.
+    await advanceTime(services.billing.state.delayMs);
     services.storage.setItem.mockClear();
 
     await advanceTime(2 * MINUTE_MS);

@@ -26,11 +26,16 @@ export function AlarmBanner(): ReactElement | null {
     <FadeInView style={{ position: "absolute", top: top + 4, left: 12, right: 12 }}>
       <View
         role="alert"
-        className="flex-row items-center gap-3 rounded-card bg-accent py-2 pl-4 pr-2"
+        className="flex-row flex-wrap items-center gap-x-3 rounded-card bg-accent py-2 pl-4 pr-2"
         style={shadows.button}
       >
         {!isNarrow && <Icon name="bell-ring" color="onAccent" />}
-        <Text variant="heading" color="onAccent" maxFontSizeMultiplier={1.4} className="flex-1">
+        <Text
+          variant="heading"
+          color="onAccent"
+          maxFontSizeMultiplier={1.4}
+          className="shrink grow"
+        >
           {`${label}: time’s up`}
         </Text>
         <TextButton

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { View, type ImageRequireSource } from "react-native";
+import { useWindowDimensions, View, type ImageRequireSource } from "react-native";
 import { useLayoutClass } from "@/hooks/use-layout-class";
 import { Picture } from "../ui/picture";
 import { FadeInView } from "../ui/fade-in-view";
@@ -14,8 +14,9 @@ interface DishHeroProps {
 
 export function DishHero({ picture, description, trailing }: DishHeroProps): ReactElement {
   const { isCompact } = useLayoutClass();
+  const windowHeight = useWindowDimensions().height;
   return (
-    <Hero className={isCompact ? "min-h-[170px]" : "min-h-[284px]"}>
+    <Hero minHeight={windowHeight * (isCompact ? 0.3 : 0.35)} isFixed>
       <FadeInView style={{ position: "absolute", top: 4, bottom: 4, left: 36, right: 36 }}>
         <Picture source={picture} description={description} />
       </FadeInView>

@@ -15,6 +15,7 @@ import { prepareDinner } from "@/store/cooking/cooking-thunks";
 import { selectIsKitchenEmpty } from "@/store/stock/stock-selectors";
 import { UndoToast } from "../kitchen/undo-toast";
 import { Button } from "../ui/button";
+import { Deferred } from "../ui/deferred";
 import { RoundButton } from "../ui/round-button";
 import { ButtonRow, ScreenBody, ScreenFooter } from "../ui/screen";
 import { Text } from "../ui/text";
@@ -71,8 +72,10 @@ export function MatchView({ candidate }: { candidate: Candidate }): ReactElement
           <DinnerDetails candidate={candidate} />
         </View>
         <StatsCard dinner={dinner} />
-        <ReasonList candidate={candidate} />
-        <PickIngredients candidate={candidate} />
+        <Deferred>
+          <ReasonList candidate={candidate} />
+          <PickIngredients candidate={candidate} />
+        </Deferred>
       </ScreenBody>
       <ScreenFooter isRaised>
         <ButtonRow>

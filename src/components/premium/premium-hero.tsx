@@ -12,7 +12,7 @@ export function PremiumHero(): ReactElement {
   const navigation = useNavigation();
   const { isCompact } = useLayoutClass();
   return (
-    <Hero className={isCompact ? "min-h-[140px]" : "min-h-[180px]"}>
+    <Hero minHeight={isCompact ? 140 : 180}>
       <View className="absolute -left-[14%] bottom-0 top-12 w-[52%]">
         <Picture source={DINNER_PICTURES["prawn-tacos"]} />
       </View>

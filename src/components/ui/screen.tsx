@@ -32,7 +32,7 @@ interface ScreenBodyProps {
   className?: string;
 }
 
-/** The scrolling part of a screen. A `hero` takes the height that the content leaves free. */
+/** The scrolling part of a screen. */
 export function ScreenBody({
   hero,
   overlay,
@@ -56,13 +56,16 @@ export function ScreenBody({
   );
 }
 
-/** The coloured panel at the top of a screen. `className` sets its height range. */
-export function Hero({
-  className,
-  children,
-}: PropsWithChildren<{ className: string }>): ReactElement {
+interface HeroProps {
+  minHeight: number;
+  /** Keeps the hero at `minHeight`. By default it takes the height that the content leaves free. */
+  isFixed?: boolean;
+}
+
+/** The coloured panel at the top of a screen. */
+export function Hero({ minHeight, isFixed, children }: PropsWithChildren<HeroProps>): ReactElement {
   return (
-    <View className={twJoin("grow", className)}>
+    <View style={{ minHeight, flexGrow: isFixed ? 0 : 1 }}>
       {/* Extends the colour into the area that an overscroll reveals. */}
       <View className="absolute inset-x-0 -top-[600px] h-[601px] bg-hero" />
       <View className="grow overflow-hidden rounded-b-hero bg-hero px-5 pt-2">{children}</View>

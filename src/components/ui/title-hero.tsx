@@ -21,7 +21,7 @@ export function TitleHero({
 }: PropsWithChildren<TitleHeroProps>): ReactElement {
   const { isCompact, isLargeText } = useLayoutClass();
   return (
-    <Hero className={isCompact ? "min-h-[150px]" : "min-h-[190px]"}>
+    <Hero minHeight={isCompact ? 150 : 190}>
       <View className="grow flex-row">
         <View className="shrink justify-between pb-6">
           <View>{children}</View>

@@ -1,6 +1,6 @@
 import { MINUTE_MS, SECOND_MS, type Timestamp } from "../time";
 
-export const MAX_ALARM_DURATION_MS = MINUTE_MS;
+const MAX_ALARM_DURATION_MS = MINUTE_MS;
 const EXTENSION_SEC = 60;
 
 export type StepTimer = { stepIndex: number; totalSec: number } & (
