@@ -10,11 +10,22 @@ import {
   type Markup,
   type Transform,
 } from "../ingredients/svg";
-import { CREAM_ENAMEL, drawGloss, FIRE, GLOW, IRON, RED_ENAMEL, REFLECTED_GLOW } from "./palette";
+import {
+  CREAM_ENAMEL,
+  desaturateParts,
+  drawGloss,
+  FIRE,
+  GLOW,
+  IRON,
+  RED_ENAMEL,
+  REFLECTED_GLOW,
+} from "./palette";
 import { drawSteam } from "./props";
 
 const POT_POSITION = { y: -6, scale: 0.94 };
 const BURNER_TOP = 72;
+const FLAME_PATH = "M0 0C-13-1-11-14 0-27C11-14 13-1 0 0Z";
+const FLAME_CORE_PATH = "M0 0C-6.5-1-5.5-7 0-15C5.5-7 6.5-1 0 0Z";
 
 /** `glowOpacity` is the strength of the firelight on the underside, from 0 to 1. */
 function drawPot(glowOpacity: number): Markup {
@@ -57,16 +68,21 @@ function drawFlames(jets: Transform[], glowRadius: number): Markup {
   return transformParts(
     { y: BURNER_TOP },
     fillEllipse(0, -glowRadius * 0.28, glowRadius, glowRadius * 0.55, GLOW),
-    repeatParts(
-      jets,
-      fillPath("M0 0C-13-1-11-14 0-27C11-14 13-1 0 0Z", FIRE),
-      fillPath("M0 0C-6.5-1-5.5-7 0-15C5.5-7 6.5-1 0 0Z", "#FFE58A"),
-    ),
+    repeatParts(jets, fillPath(FLAME_PATH, FIRE), fillPath(FLAME_CORE_PATH, "#FFE58A")),
   );
 }
 
+/** A desaturated pot over a blue pilot flame, to differ from `drawEnergyLow` at 48 pt. */
 function drawEnergyEmpty(): Markup {
-  return [drawBurner(), drawFlames([{ scale: 0.85 }], 30), drawPot(0), drawLid()];
+  return [
+    drawBurner(),
+    transformParts(
+      { y: BURNER_TOP, scale: 0.7 },
+      fillPath(FLAME_PATH, "#3F8FE8"),
+      fillPath(FLAME_CORE_PATH, "#CDEBF9"),
+    ),
+    desaturateParts(drawPot(0), drawLid()),
+  ];
 }
 
 function drawEnergyLow(): Markup {

@@ -1,5 +1,6 @@
 /** Paints that are legible on both backing circles, #FFCBC6 (light) and #5E3233 (dark). */
 import {
+  applyFilter,
   applyOpacity,
   defineLinearGradient,
   defineRadialGradient,
@@ -48,8 +49,14 @@ export const PALETTE_DEFINITIONS: Markup = [
   defineLinearGradient("fire", "vertical", [0, "#F0452A"], [1, "#FF9A2E"]),
   defineLinearGradient("reflected-glow", "vertical", [0.55, "#FF9A3C", 0], [1, "#FF9A3C", 0.7]),
   defineRadialGradient("glow", [0, "#FFC15E"], [1, "#FFC15E", 0]),
+  '<filter id="desaturate" color-interpolation-filters="sRGB"><feColorMatrix values=".3 .5 0 0 .2 .3 .5 0 0 .24 .3 .5 0 0 .32 0 0 0 1 0"/></filter>',
 ];
 
 export function drawGloss(path: string, width = 3.5): string {
   return applyOpacity(0.55, strokePath(path, "#fff", width));
+}
+
+/** Maps the colours of `parts` to blue-grey. */
+export function desaturateParts(...parts: Markup[]): string {
+  return applyFilter("desaturate", parts);
 }

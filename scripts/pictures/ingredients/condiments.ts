@@ -88,27 +88,18 @@ function drawHoney(): Markup {
 }
 
 function drawMiso(): Markup {
+  // The word "miso" in hiragana, as packs print it.
+  const lettering =
+    "M19.5 40H25L22 48Q20 52 18.3 50T21 45.5Q26 45.5 30.5 48.5M28.5 43.5Q28.5 49.5 25 52M36.5 39.5H42.5L34.5 45.5L45.5 44.5Q39 46 39 49T43.5 52";
   return [
     drawTub(
-      { width: 54, top: 24, color: "#c9302a", tint: "warm" },
-      fillRect(19, 38, 26, 17, 4, LABEL_COLOR),
-      fillPath("M22 51C23 44 28 46 30 44S36 39 42 41C42 47 37 46 35 49S27 53 22 51Z", "#6faa34"),
-      [
-        fillCircle(26.5, 48.8, 1.7, "#d9ec9a"),
-        fillCircle(32.5, 46.5, 1.7, "#d9ec9a"),
-        fillCircle(38, 43.3, 1.7, "#d9ec9a"),
-      ],
+      { width: 54, top: 22, color: "#c9302a", tint: "warm" },
+      fillRect(14, 34, 36, 21, 4, LABEL_COLOR),
     ),
-    shadeParts("cream", fillRect(3, 15, 58, 19, 8, "#f9ecd6")),
-    shadeParts("gold", fillRect(6.5, 17.5, 51, 13.5, 6, "#d29a4c")),
-    scatterSpecks({ x: 30, y: 24, radiusX: 21, radiusY: 5 }, 14, 0.8, ["#f3d49a", "#a8682a"]),
-    shadeParts(
-      "dark",
-      fillPath(
-        "M30 26Q29 18 37 17L49 3.5Q51 2 53 3.5T53.5 7L42 19Q44 24 41 27Q35 29 30 26Z",
-        "#96603c",
-      ),
-    ),
+    transformParts({ y: -1.2 }, strokePath(lettering, "#4a1a18", 1.9)),
+    shadeParts("cream", fillRect(3, 10, 58, 20, 8, "#f9ecd6")),
+    shadeParts("gold", fillRect(6.5, 13, 51, 13.5, 6, "#e2ac54")),
+    scatterSpecks({ x: 32, y: 19.5, radiusX: 21, radiusY: 5 }, 14, 0.8, ["#f8e0ac", "#bc7c30"]),
   ];
 }
 

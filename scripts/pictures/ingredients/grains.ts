@@ -100,16 +100,22 @@ function drawRice(): Markup {
 }
 
 function drawRisottoRice(): Markup {
-  const grain = [fillEllipse(0, 0.4, 2.9, 2, "#bfae8e"), fillEllipse(0, 0, 2.6, 1.7, "#fffef9")];
+  const grain = [fillEllipse(0, 0.3, 2.9, 1.9, "#bfa97e"), fillEllipse(0, 0, 2.5, 1.5, "#fffef9")];
   return [
-    fillRoundedPath("M45 10L53 5V54L45 60Z", "#1f7448", 1),
-    fillRoundedPath("M12 10L21 5H53L45 10Z", "#62c288", 1),
-    shadeParts("green", fillRect(11, 10, 35, 51, 2, "#2f9c5f")),
-    fillRect(16, 15, 25, 7, 1, "#fff"),
-    fillRect(16, 15, 8.3, 7, 0, "#8fdc8a"),
-    fillRect(32.7, 15, 8.3, 7, 0, "#ee4636"),
-    fillCircle(28.5, 41, 14, "#e8dcc3"),
-    scatterParts({ x: 28.5, y: 41, radiusX: 11.5, radiusY: 11.5 }, 22, grain),
+    shadeParts("green", fillRoundedPath("M10 9H40L44 54H6Z", "#2f9c5f", 3)),
+    shadeParts("green", fillRect(7, 4, 36, 8, 2, "#1f7448")),
+    fillCircle(25, 27, 11.5, "#fffaf0"),
+    clipParts(
+      "M15.5 27a9.5 9.5 0 1 0 19 0a9.5 9.5 0 1 0-19 0",
+      fillRect(15, 17, 6.8, 20, 0, "#48b872"),
+      fillRect(28.2, 17, 6.8, 20, 0, "#ee4636"),
+    ),
+    fillPath("M26 46A16.5 13 0 0 1 59 46Z", "#d9c8a2"),
+    clipParts(
+      "M0 0H64V46H0Z",
+      scatterParts({ x: 42.5, y: 45, radiusX: 16, radiusY: 12 }, 48, grain),
+    ),
+    transformParts({ x: 20, y: 21, scale: 0.7 }, drawBowl("#e8a832", "gold")),
   ];
 }
 

@@ -1,13 +1,11 @@
 import {
   applyBlur,
-  createDiscRegion,
   drawCircle,
   scatterParts,
   stackLayers,
   type Composition,
   type Point,
   type Random,
-  type Region,
 } from "../core";
 import { drawBaconPiece } from "../foods/bacon";
 import { drawGnocco } from "../foods/gnocchi";
@@ -16,21 +14,17 @@ import { drawMoundShading } from "../foods/mound";
 import { drawPea } from "../foods/peas";
 import { drawPartRing } from "../foods/ring";
 import { scatterBlackPepper } from "../foods/seasoning";
-import { drawFryingPan, PAN_CENTER } from "../vessels/frying-pan";
-
-function getRegion(radius: number, concentration?: number): Region {
-  return createDiscRegion({ ...PAN_CENTER, radius }, concentration);
-}
+import { createPanRegion, drawFryingPan, PAN_CENTER } from "../vessels/frying-pan";
 
 function drawDinner(random: Random): string {
   const occupiedPoints: Point[] = [];
   return drawFryingPan(
     stackLayers(
       applyBlur(10, drawCircle({ ...PAN_CENTER, radius: 305 }, "#5a300a")),
-      scatterParts(random, drawPea, { region: getRegion(312), count: 80, minDistance: 34 }),
+      scatterParts(random, drawPea, { region: createPanRegion(312), count: 80, minDistance: 34 }),
       drawPartRing(random, drawGnocco, { ...PAN_CENTER, radius: 284, count: 19, angleJitter: 60 }),
       drawPartRing(random, drawGnocco, { ...PAN_CENTER, radius: 195, count: 13, angleJitter: 90 }),
-      scatterParts(random, drawGnocco, { region: getRegion(125), count: 9, minDistance: 72 }),
+      scatterParts(random, drawGnocco, { region: createPanRegion(125), count: 9, minDistance: 72 }),
       drawMoundShading({ ...PAN_CENTER, radius: 330 }, 0.4),
       drawPartRing(random, drawBaconPiece, {
         ...PAN_CENTER,
@@ -38,27 +32,31 @@ function drawDinner(random: Random): string {
         count: 9,
         angleJitter: 90,
       }),
-      scatterParts(random, drawPea, { region: getRegion(270, 0.3), count: 20, minDistance: 28 }),
+      scatterParts(random, drawPea, {
+        region: createPanRegion(270, 0.3),
+        count: 20,
+        minDistance: 28,
+      }),
       scatterParts(random, (_, placement) => drawGnocco(random, { ...placement, scale: 1.1 }), {
-        region: getRegion(215),
+        region: createPanRegion(215),
         count: 11,
         minDistance: 112,
         occupiedPoints,
       }),
       scatterParts(random, drawBaconPiece, {
-        region: getRegion(190),
+        region: createPanRegion(190),
         count: 7,
         minDistance: 68,
         occupiedPoints,
       }),
       scatterParts(random, drawPea, {
-        region: getRegion(230),
+        region: createPanRegion(230),
         count: 18,
         minDistance: 44,
         occupiedPoints,
       }),
-      scatterCheeseCrumbs(random, { region: getRegion(170, 0.8), count: 90 }),
-      scatterBlackPepper(random, { region: getRegion(290), count: 150 }),
+      scatterCheeseCrumbs(random, { region: createPanRegion(170, 0.8), count: 90 }),
+      scatterBlackPepper(random, { region: createPanRegion(290), count: 150 }),
     ),
   );
 }

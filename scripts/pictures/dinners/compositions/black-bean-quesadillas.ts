@@ -1,11 +1,12 @@
 import {
   CENTER,
-  createDiscRegion,
+  createCenteredRegion,
   drawParts,
   drawPath,
   getPolarPoint,
   placePart,
   repeatMarkup,
+  resolvePlacement,
   scatterParts,
   stackLayers,
   type Composition,
@@ -13,7 +14,6 @@ import {
   type Random,
   type Region,
 } from "../core";
-import { resolvePlacement } from "../core/nesting";
 import { drawAvocadoSlice } from "../foods/avocado";
 import { drawBlackBean } from "../foods/black-beans";
 import { drawQuesadillaWedge } from "../foods/filled-tortillas";
@@ -66,7 +66,7 @@ function drawDinner(random: Random): string {
   );
   const yoghurt = drawYoghurtDollop(random, { x: 454, y: 446, scale: 1.3 });
   const springOnions = scatterSpringOnions(random, {
-    region: createDiscRegion({ ...CENTER, radius: 280 }, 0.8),
+    region: createCenteredRegion(280, 0.8),
     count: 14,
     minDistance: 70,
   });

@@ -9,7 +9,7 @@ import {
   type Random,
   type Region,
 } from "../core";
-import { drawLemonSlice } from "../foods/citrus";
+import { drawLemonWedge } from "../foods/citrus";
 import { drawRosemarySprig, scatterChoppedHerbs } from "../foods/herbs";
 import { drawRedOnionWedge } from "../foods/onions";
 import { drawPepperStrip, type PepperColor } from "../foods/peppers";
@@ -21,13 +21,13 @@ import { drawEnamelTray, TRAY_FOOD_BOUNDS } from "../vessels/enamel-tray";
 
 const PEPPER_COLOR_CYCLE: PepperColor[] = ["red", "yellow", "red", "orange"];
 
-function getRegion(inset: number): Region {
+function createInsetRegion(inset: number): Region {
   return createRectRegion(insetBounds(TRAY_FOOD_BOUNDS, inset));
 }
 
 function drawDinner(random: Random): string {
   const potatoes = scatterParts(random, drawPotatoHalf, {
-    region: getRegion(20),
+    region: createInsetRegion(20),
     count: 44,
     minDistance: 66,
   });
@@ -35,7 +35,7 @@ function drawDinner(random: Random): string {
     random,
     (_, placement, index) =>
       drawPepperStrip(random, { ...placement, color: getCyclicItem(PEPPER_COLOR_CYCLE, index) }),
-    { region: getRegion(42), count: 22, minDistance: 88 },
+    { region: createInsetRegion(42), count: 22, minDistance: 88 },
   );
   const onions = drawParts(random, drawRedOnionWedge, [
     { x: 170, y: 450, angle: 80 },
@@ -64,9 +64,9 @@ function drawDinner(random: Random): string {
     { x: 718, y: 520, angle: 80, color: "yellow" },
     { x: 360, y: 660, angle: 170, color: "yellow" },
   ]);
-  const lemon = drawParts(random, drawLemonSlice, [
-    { x: 728, y: 352, angle: 10, scale: 0.95 },
-    { x: 172, y: 520, angle: 30, scale: 0.95 },
+  const lemon = drawParts(random, drawLemonWedge, [
+    { x: 728, y: 352, angle: -70, scale: 0.95 },
+    { x: 172, y: 520, angle: 60, scale: 0.95 },
   ]);
   const tomatoes = drawParts(random, drawCherryTomato, [
     { x: 425, y: 292, scale: 0.9 },
@@ -80,8 +80,8 @@ function drawDinner(random: Random): string {
     { x: 620, y: 250, angle: -8, scale: 0.94 },
   ]);
   const seasoning = stackLayers(
-    scatterChoppedHerbs(random, { region: getRegion(0), count: 56, minDistance: 26 }),
-    scatterBlackPepper(random, { region: getRegion(0), count: 150 }),
+    scatterChoppedHerbs(random, { region: createInsetRegion(0), count: 56, minDistance: 26 }),
+    scatterBlackPepper(random, { region: createInsetRegion(0), count: 150 }),
   );
   return drawEnamelTray(
     stackLayers(

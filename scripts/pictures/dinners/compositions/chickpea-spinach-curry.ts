@@ -1,36 +1,36 @@
 import {
   applyBlur,
   CENTER,
+  createCenteredRegion,
   createDiscRegion,
   drawParts,
   scatterParts,
   stackLayers,
   type Composition,
   type Random,
-  type Region,
 } from "../core";
-import { drawWiltedSpinach } from "../foods/cooked-greens";
 import { drawFlatbreadWedge } from "../foods/flatbread-wedge";
-import { scatterSpicePowder } from "../foods/ground-spices";
 import { scatterChickpeas } from "../foods/pulses";
+import { scatterSpicePowder } from "../foods/seasoning";
 import { drawSimmeredSauce, SAUCE_STYLES } from "../foods/simmered-sauces";
+import { drawWiltedSpinach } from "../foods/spinach";
 import { scatterTomatoPulp } from "../foods/tomatoes";
 import { drawYoghurtDollop } from "../foods/yoghurt";
 import { drawCasserole } from "../vessels/casserole";
 
 const YOGHURT_CENTER = { x: 470, y: 420 };
 
-function getRegion(radius: number): Region {
-  return createDiscRegion({ ...CENTER, radius });
-}
-
 function drawDinner(random: Random): string {
   const curry = stackLayers(
     drawSimmeredSauce(random, { ...CENTER, radius: 338 }, SAUCE_STYLES.tomatoCurry),
-    scatterTomatoPulp(random, { region: getRegion(310), count: 50, minDistance: 50 }),
-    scatterChickpeas(random, { region: getRegion(314), count: 120, minDistance: 42 }),
-    scatterParts(random, drawWiltedSpinach, { region: getRegion(280), count: 21, minDistance: 98 }),
-    scatterChickpeas(random, { region: getRegion(296), count: 54, minDistance: 50 }),
+    scatterTomatoPulp(random, { region: createCenteredRegion(310), count: 50, minDistance: 50 }),
+    scatterChickpeas(random, { region: createCenteredRegion(314), count: 120, minDistance: 42 }),
+    scatterParts(random, drawWiltedSpinach, {
+      region: createCenteredRegion(280),
+      count: 21,
+      minDistance: 98,
+    }),
+    scatterChickpeas(random, { region: createCenteredRegion(296), count: 54, minDistance: 50 }),
   );
   const yoghurt = stackLayers(
     drawYoghurtDollop(random, { ...YOGHURT_CENTER, scale: 1.5 }),

@@ -1,13 +1,12 @@
 import {
   applyMaterial,
   CENTER,
-  createDiscRegion,
+  createCenteredRegion,
   drawParts,
   scatterParts,
   stackLayers,
   type Composition,
   type Random,
-  type Region,
 } from "../core";
 import { drawBroth, drawOilDroplet } from "../foods/broth";
 import { DICE_MATERIAL } from "../foods/dice";
@@ -21,20 +20,20 @@ import { drawNoodleBowl } from "../vessels/noodle-bowl";
 
 const BROTH_AREA = { ...CENTER, radius: 340 };
 
-function getRegion(radius: number, concentration?: number): Region {
-  return createDiscRegion({ ...CENTER, radius }, concentration);
-}
-
 function drawDinner(random: Random): string {
   const submergedLayer = stackLayers(
     drawBroth(BROTH_AREA),
     drawPartRing(random, drawSpinachLeaf, { ...CENTER, radius: 268, count: 6, angleJitter: 25 }),
-    scatterParts(random, drawMushroomSlice, { region: getRegion(270), count: 6, minDistance: 170 }),
+    scatterParts(random, drawMushroomSlice, {
+      region: createCenteredRegion(270),
+      count: 6,
+      minDistance: 170,
+    }),
     drawBroth(BROTH_AREA, 0.6),
   );
   const surfaceLayer = stackLayers(
     scatterParts(random, drawOilDroplet, {
-      region: getRegion(322, 0.3),
+      region: createCenteredRegion(322, 0.3),
       count: 80,
       minDistance: 22,
     }),
@@ -61,10 +60,14 @@ function drawDinner(random: Random): string {
     ]),
   );
   const garnish = stackLayers(
-    scatterSpringOnions(random, { region: getRegion(300), count: 15, minDistance: 70 }),
+    scatterSpringOnions(random, { region: createCenteredRegion(300), count: 15, minDistance: 70 }),
     applyMaterial(
       DICE_MATERIAL,
-      scatterParts(random, drawChilliRing, { region: getRegion(270), count: 7, minDistance: 130 }),
+      scatterParts(random, drawChilliRing, {
+        region: createCenteredRegion(270),
+        count: 7,
+        minDistance: 130,
+      }),
     ),
   );
   return drawNoodleBowl(stackLayers(submergedLayer, surfaceLayer, garnish), {

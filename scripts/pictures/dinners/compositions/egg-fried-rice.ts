@@ -2,7 +2,6 @@ import {
   applyBlur,
   applyMaterial,
   buildBlob,
-  createDiscRegion,
   drawCircle,
   drawPath,
   repeatMarkup,
@@ -11,20 +10,15 @@ import {
   type Composition,
   type Point,
   type Random,
-  type Region,
 } from "../core";
 import { CARROT_COLORS, DICE_MATERIAL, scatterDice } from "../foods/dice";
 import { drawMoundShading } from "../foods/mound";
-import { drawSpringOnionRing } from "../foods/onions";
 import { drawPea } from "../foods/peas";
 import { drawChilliRing } from "../foods/peppers";
 import { FRIED_RICE_STYLES, scatterRice } from "../foods/rice";
 import { drawEggCurd } from "../foods/scrambled-egg";
-import { drawFryingPan, PAN_CENTER } from "../vessels/frying-pan";
-
-function getRegion(radius: number, concentration?: number): Region {
-  return createDiscRegion({ ...PAN_CENTER, radius }, concentration);
-}
+import { drawSpringOnionRing } from "../foods/spring-onions";
+import { createPanRegion, drawFryingPan, PAN_CENTER } from "../vessels/frying-pan";
 
 function drawRiceHeap(random: Random): string {
   const { bottom, middle, top } = FRIED_RICE_STYLES;
@@ -33,10 +27,10 @@ function drawRiceHeap(random: Random): string {
   return stackLayers(
     applyBlur(8, drawCircle(shadow, "#000000", { opacity: 0.5 })),
     applyBlur(4, drawPath(base, "#d49c48")),
-    scatterRice(random, bottom, { region: getRegion(322), count: 1700, minDistance: 9.5 }),
-    scatterRice(random, middle, { region: getRegion(312), count: 1500, minDistance: 10 }),
-    scatterParts(random, drawPea, { region: getRegion(290), count: 26, minDistance: 60 }),
-    scatterRice(random, top, { region: getRegion(300), count: 1000, minDistance: 12 }),
+    scatterRice(random, bottom, { region: createPanRegion(322), count: 1700, minDistance: 9.5 }),
+    scatterRice(random, middle, { region: createPanRegion(312), count: 1500, minDistance: 10 }),
+    scatterParts(random, drawPea, { region: createPanRegion(290), count: 26, minDistance: 60 }),
+    scatterRice(random, top, { region: createPanRegion(300), count: 1000, minDistance: 12 }),
   );
 }
 
@@ -44,27 +38,31 @@ function drawToppings(random: Random): string {
   const { top } = FRIED_RICE_STYLES;
   const occupiedPoints: Point[] = [];
   return stackLayers(
-    scatterDice(random, CARROT_COLORS, { region: getRegion(290), count: 38, minDistance: 56 }),
+    scatterDice(random, CARROT_COLORS, {
+      region: createPanRegion(290),
+      count: 38,
+      minDistance: 56,
+    }),
     scatterParts(random, drawEggCurd, {
-      region: getRegion(258),
+      region: createPanRegion(258),
       count: 19,
       minDistance: 96,
       occupiedPoints,
     }),
-    scatterRice(random, top, { region: getRegion(290), count: 170, minDistance: 24 }),
+    scatterRice(random, top, { region: createPanRegion(290), count: 170, minDistance: 24 }),
     scatterParts(random, drawPea, {
-      region: getRegion(288),
+      region: createPanRegion(288),
       count: 50,
       minDistance: 34,
       occupiedPoints,
     }),
-    scatterRice(random, top, { region: getRegion(330), count: 40, minDistance: 30 }),
+    scatterRice(random, top, { region: createPanRegion(330), count: 40, minDistance: 30 }),
   );
 }
 
 function drawGarnish(random: Random): string {
-  const springOnionScatter = { region: getRegion(240, 0.8), count: 12, minDistance: 40 };
-  const chilliScatter = { region: getRegion(210, 0.6), count: 6, minDistance: 100 };
+  const springOnionScatter = { region: createPanRegion(240, 0.8), count: 12, minDistance: 40 };
+  const chilliScatter = { region: createPanRegion(210, 0.6), count: 6, minDistance: 100 };
   return stackLayers(
     repeatMarkup(2, () =>
       applyMaterial(DICE_MATERIAL, scatterParts(random, drawSpringOnionRing, springOnionScatter)),

@@ -3,14 +3,14 @@ import {
   drawParts,
   getPolarPoint,
   repeatMarkup,
+  resolvePlacement,
   stackLayers,
   type Composition,
   type Placement,
   type Random,
 } from "../core";
-import { resolvePlacement } from "../core/nesting";
 import { drawBreadSlice } from "../foods/bread";
-import { drawLemonWedge } from "../foods/citrus-wedges";
+import { drawLemonWedge } from "../foods/citrus";
 import { drawFishFinger } from "../foods/fish-fingers";
 import { drawLettuceLeaf } from "../foods/lettuce";
 import { drawMayonnaiseDrizzle } from "../foods/mayonnaise";

@@ -1,31 +1,26 @@
 import {
   CENTER,
-  createDiscRegion,
+  createCenteredRegion,
   drawParts,
   stackLayers,
   type Composition,
   type Random,
-  type Region,
 } from "../core";
-import { drawLemonWedge } from "../foods/citrus-wedges";
-import { drawCourgetteSlice } from "../foods/cooked-greens";
-import { drawCorianderLeaf } from "../foods/coriander";
-import { drawCouscousHeap } from "../foods/couscous";
 import { scatterChilliFlakes } from "../foods/chilli-flakes";
+import { drawLemonWedge } from "../foods/citrus";
+import { drawCorianderLeaf } from "../foods/coriander";
+import { drawCourgetteSlice } from "../foods/courgette";
+import { drawCouscousHeap } from "../foods/couscous";
+import { drawCutCherryTomato } from "../foods/cut-tomatoes";
 import { drawHalloumiSlice } from "../foods/halloumi";
 import { scatterChoppedHerbs } from "../foods/herbs";
-import { drawCherryTomato } from "../foods/tomatoes";
 import { drawPlate } from "../vessels/plate";
 import { VESSEL_COLORS } from "../vessels/surfaces";
-
-function getRegion(radius: number): Region {
-  return createDiscRegion({ ...CENTER, radius });
-}
 
 function drawDinner(random: Random): string {
   const couscous = stackLayers(
     drawCouscousHeap(random, { ...CENTER, radius: 322 }),
-    scatterChoppedHerbs(random, { region: getRegion(300), count: 40, minDistance: 28 }),
+    scatterChoppedHerbs(random, { region: createCenteredRegion(300), count: 40, minDistance: 28 }),
   );
   const courgettes = drawParts(random, drawCourgetteSlice, [
     { x: 300, y: 240 },
@@ -38,13 +33,13 @@ function drawDinner(random: Random): string {
     { x: 192, y: 400, angle: 200 },
     { x: 280, y: 650, angle: 60 },
   ]);
-  const tomatoes = drawParts(random, drawCherryTomato, [
-    { x: 236, y: 312, scale: 1.15 },
-    { x: 440, y: 214, scale: 1.1 },
-    { x: 714, y: 350, scale: 1.15 },
-    { x: 366, y: 680, scale: 1.15 },
-    { x: 180, y: 530, scale: 1.05 },
-    { x: 574, y: 570, scale: 1.1 },
+  const tomatoes = drawParts(random, drawCutCherryTomato, [
+    { x: 236, y: 312, angle: 165, scale: 0.85 },
+    { x: 440, y: 214, angle: 23, scale: 0.85 },
+    { x: 714, y: 350, angle: 165, scale: 0.85 },
+    { x: 366, y: 680, angle: 165, scale: 0.85 },
+    { x: 180, y: 530, angle: 115, scale: 0.85 },
+    { x: 574, y: 570, angle: 23, scale: 0.85 },
   ]);
   const halloumi = drawParts(random, drawHalloumiSlice, [
     { x: 606, y: 366, angle: 86, scale: 1.12 },
@@ -53,7 +48,7 @@ function drawDinner(random: Random): string {
     { x: 308, y: 538, angle: 44, scale: 1.12 },
   ]);
   const garnish = stackLayers(
-    scatterChilliFlakes(random, { region: getRegion(190), count: 50 }),
+    scatterChilliFlakes(random, { region: createCenteredRegion(190), count: 50 }),
     drawParts(random, drawCorianderLeaf, [
       { x: 350, y: 310, angle: -120, scale: 1.15 },
       { x: 610, y: 216, angle: -30 },

@@ -5,18 +5,18 @@ import {
   getPolarPoint,
   placePart,
   repeatMarkup,
+  resolvePlacement,
   stackLayers,
   type Composition,
   type Placement,
   type Random,
 } from "../core";
-import { resolvePlacement } from "../core/nesting";
 import { drawTortillaFold } from "../foods/filled-tortillas";
 import { drawHamPiece } from "../foods/ham";
 import { applyMeltedCheddar, CHEDDAR_COLOR } from "../foods/melted-cheese";
 import { drawEggCurd } from "../foods/scrambled-egg";
 import { scatterBlackPepper } from "../foods/seasoning";
-import { drawSpinachLeaf } from "../foods/spinach";
+import { drawWiltedSpinach } from "../foods/spinach";
 import { drawPlate } from "../vessels/plate";
 import { VESSEL_COLORS } from "../vessels/surfaces";
 
@@ -31,32 +31,32 @@ function drawHamEggFold(random: Random, fold: Placement): string {
     });
   const filling = stackLayers(
     repeatMarkup(5, (index) =>
-      drawSpinachLeaf(
+      drawWiltedSpinach(
         random,
-        resolveOnArc(250, 206 + index * 31, { angle: random.range(30, 60), scale: 1.05 }),
+        resolveOnArc(262, 206 + index * 31, { angle: random.range(55, 80), scale: 1.05 }),
       ),
     ),
     repeatMarkup(5, (index) =>
       drawHamPiece(
         random,
-        resolveOnArc(220, 214 + index * 28, { angle: random.range(70, 110), scale: 1.4 }),
+        resolveOnArc(234, 210 + index * 30, { angle: random.range(70, 110), scale: 1.3 }),
       ),
     ),
     applyMeltedCheddar(
       placePart(
         fold,
-        drawStroke(buildArc({ ...ORIGIN, radius: 208 }, 200, 340), {
+        drawStroke(buildArc({ ...ORIGIN, radius: 214 }, 200, 340), {
           color: CHEDDAR_COLOR,
           width: 44,
         }),
       ),
     ),
-    repeatMarkup(7, (index) =>
+    repeatMarkup(9, (index) =>
       drawEggCurd(
         random,
-        resolveOnArc(random.range(184, 204), 219 + index * 17, {
+        resolveOnArc(random.range(204, 232), 212 + index * 14.5, {
           angle: random.range(20, 160),
-          scale: 1.2,
+          scale: 1.1,
         }),
       ),
     ),
@@ -73,7 +73,10 @@ function drawDinner(random: Random): string {
     { x: 438, y: 418, angle: -24, scale: 1.1 },
     { x: 532, y: 656, angle: -20, scale: 0.98 },
   ]);
-  return drawPlate(random, folds, { glazeColor: VESSEL_COLORS.teal, rimColor: "#2a5a5a" });
+  return drawPlate(random, folds, {
+    glazeColor: VESSEL_COLORS.sky,
+    rimColor: VESSEL_COLORS.cobalt,
+  });
 }
 
 export default { seed: 8, draw: drawDinner } satisfies Composition;

@@ -8,13 +8,13 @@ import {
   type Point,
   type Random,
 } from "../core";
-import { scatterDriedOregano } from "../foods/dry-spices";
 import { drawHamPiece } from "../foods/ham";
 import { drawBasilLeaf } from "../foods/herbs";
 import { scatterMeltedMozzarella } from "../foods/melted-cheese";
 import { drawMushroomSlice } from "../foods/mushrooms";
 import { drawOliveRing } from "../foods/olives";
 import { drawFlatbreadPizza, type PizzaSlice } from "../foods/pizza";
+import { scatterDriedOregano } from "../foods/seasoning";
 import { drawTomatoSauce } from "../foods/tomatoes";
 import { drawBakingSheet } from "../vessels/baking-sheet";
 

@@ -1,19 +1,24 @@
 import {
   CENTER,
-  createDiscRegion,
+  createCenteredRegion,
   drawCircle,
   drawParts,
   stackLayers,
   type Composition,
+  type Placement,
   type Random,
 } from "../core";
 import { drawBroccoliFloret } from "../foods/broccoli";
 import { drawCarrotSlice } from "../foods/carrots";
-import { drawGlazedChickenStrip } from "../foods/glazed-chicken";
+import { drawChickenStrip } from "../foods/chicken-pieces";
 import { drawNoodleHeap, SOY_NOODLE_STYLE } from "../foods/noodles";
 import { scatterSpringOnions } from "../foods/spring-onions";
 import { drawChopsticks } from "../vessels/chopsticks";
 import { drawNoodleBowl } from "../vessels/noodle-bowl";
+
+function drawGlazedChickenStrip(random: Random, placement: Placement): string {
+  return drawChickenStrip(random, { ...placement, finish: "honeySoy" });
+}
 
 function drawDinner(random: Random): string {
   const contents = stackLayers(
@@ -45,7 +50,7 @@ function drawDinner(random: Random): string {
       { x: 445, y: 440, angle: -45 },
     ]),
     scatterSpringOnions(random, {
-      region: createDiscRegion({ ...CENTER, radius: 250 }, 0.7),
+      region: createCenteredRegion(250, 0.7),
       count: 13,
       minDistance: 64,
     }),

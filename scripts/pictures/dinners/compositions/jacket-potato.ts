@@ -1,6 +1,6 @@
 import {
   CENTER,
-  createDiscRegion,
+  createCenteredRegion,
   createEllipseRegion,
   drawPath,
   placePart,
@@ -24,7 +24,7 @@ const CHEESE_PATH =
 
 function drawDinner(random: Random): string {
   const toppingRegion = createEllipseRegion({ ...CENTER, radiusX: 190, radiusY: 96 });
-  const plateRegion = createDiscRegion({ ...CENTER, radius: 320 });
+  const plateRegion = createCenteredRegion(320);
   const spilledGarnish = stackLayers(
     scatterGratedCheese(random, { region: plateRegion, count: 30, minDistance: 50 }),
     scatterSpringOnions(random, { region: plateRegion, count: 26, minDistance: 70 }),

@@ -21,7 +21,7 @@ const PAPRIKA_HAZE_FILL = defineRadialGradient([
   [1, "#e0560e", 0],
 ]);
 
-function getRegion(inset: number, concentration?: number): Region {
+function createInsetRegion(inset: number, concentration?: number): Region {
   const { radiusX, radiusY } = OVAL_FOOD_AREA;
   return createEllipseRegion(
     { ...CENTER, radiusX: radiusX - inset, radiusY: radiusY - inset },
@@ -49,24 +49,28 @@ function drawDinner(random: Random): string {
     stackLayers(
       drawCheeseSauce(random, { ...OVAL_FOOD_AREA, jitter: 0.01, vertexCount: 20 }),
       scatterParts(random, drawMacaroniElbow, {
-        region: getRegion(38, 0.3),
+        region: createInsetRegion(38, 0.3),
         count: 130,
         minDistance: 42,
       }),
-      scatterParts(random, drawSaucePool, { region: getRegion(80), count: 7, minDistance: 150 }),
-      scatterParts(random, drawPea, { region: getRegion(30), count: 24, minDistance: 70 }),
+      scatterParts(random, drawSaucePool, {
+        region: createInsetRegion(80),
+        count: 7,
+        minDistance: 150,
+      }),
+      scatterParts(random, drawPea, { region: createInsetRegion(30), count: 24, minDistance: 70 }),
       scatterParts(random, drawMacaroniElbow, {
-        region: getRegion(60),
+        region: createInsetRegion(60),
         count: 60,
         minDistance: 60,
       }),
       scatterParts(random, drawPaprikaPinch, {
-        region: getRegion(150),
+        region: createInsetRegion(150),
         count: 4,
         minDistance: 130,
       }),
-      scatterParts(random, drawPea, { region: getRegion(50), count: 14, minDistance: 100 }),
-      scatterBlackPepper(random, { region: getRegion(50), count: 170 }),
+      scatterParts(random, drawPea, { region: createInsetRegion(50), count: 14, minDistance: 100 }),
+      scatterBlackPepper(random, { region: createInsetRegion(50), count: 170 }),
     ),
   );
 }

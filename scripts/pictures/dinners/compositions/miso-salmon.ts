@@ -8,11 +8,11 @@ import {
   type Random,
 } from "../core";
 import { drawBroccoliFloret } from "../foods/broccoli";
-import { drawLimeWedge } from "../foods/citrus-wedges";
+import { drawLimeWedge } from "../foods/citrus";
 import { DICE_MATERIAL } from "../foods/dice";
-import { drawSpringOnionRing } from "../foods/onions";
 import { drawRiceMound } from "../foods/rice-mound";
 import { drawSalmonFillet, SALMON_STYLES } from "../foods/salmon";
+import { drawSpringOnionRing } from "../foods/spring-onions";
 import { drawPlate } from "../vessels/plate";
 
 function drawDinner(random: Random): string {

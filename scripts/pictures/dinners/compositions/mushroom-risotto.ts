@@ -3,7 +3,7 @@ import {
   applyMaterial,
   buildBlob,
   CENTER,
-  createDiscRegion,
+  createCenteredRegion,
   defineMaterial,
   drawEllipse,
   drawParts,
@@ -14,7 +14,6 @@ import {
   type Composition,
   type Placement,
   type Random,
-  type Region,
 } from "../core";
 import { drawCheeseShaving, scatterCheeseCrumbs } from "../foods/hard-cheese";
 import { scatterChoppedHerbs } from "../foods/herbs";
@@ -49,10 +48,6 @@ const GRAIN_MATERIAL = defineMaterial({
 });
 const GRAIN_COLORS = ["#fff4d0", "#feecb8", "#fffae4"];
 
-function getRegion(radius: number, concentration?: number): Region {
-  return createDiscRegion({ ...CENTER, radius }, concentration);
-}
-
 function drawGrain(random: Random, placement: Placement): string {
   const grain = { x: 0, y: 0, radiusX: random.range(13, 16), radiusY: 7.6 };
   return placePart(placement, drawEllipse(grain, random.pick(GRAIN_COLORS)));
@@ -62,7 +57,7 @@ function drawDinner(random: Random): string {
   const drawRiceLayer = (radius: number, count: number, minDistance: number): string =>
     applyMaterial(
       GRAIN_MATERIAL,
-      scatterParts(random, drawGrain, { region: getRegion(radius), count, minDistance }),
+      scatterParts(random, drawGrain, { region: createCenteredRegion(radius), count, minDistance }),
     );
   const cream = buildBlob(random, { ...CENTER, radiusX: 316, jitter: 0.035, vertexCount: 18 });
   const contents = stackLayers(
@@ -86,9 +81,13 @@ function drawDinner(random: Random): string {
       { x: 388, y: 345, angle: 30, scale: 1.15 },
       { x: 320, y: 470, angle: 80, scale: 1.05 },
     ]),
-    scatterCheeseCrumbs(random, { region: getRegion(190, 0.7), count: 90 }),
-    scatterChoppedHerbs(random, { region: getRegion(280, 0.65), count: 64, minDistance: 22 }),
-    scatterBlackPepper(random, { region: getRegion(290), count: 140 }),
+    scatterCheeseCrumbs(random, { region: createCenteredRegion(190, 0.7), count: 90 }),
+    scatterChoppedHerbs(random, {
+      region: createCenteredRegion(280, 0.65),
+      count: 64,
+      minDistance: 22,
+    }),
+    scatterBlackPepper(random, { region: createCenteredRegion(290), count: 140 }),
   );
   return drawPlate(random, contents, { glazeColor: VESSEL_COLORS.sage, rimColor: "#5f7f62" });
 }

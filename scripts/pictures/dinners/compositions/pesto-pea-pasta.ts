@@ -1,13 +1,12 @@
 import {
   CENTER,
-  createDiscRegion,
+  createCenteredRegion,
   drawParts,
   scatterParts,
   stackLayers,
   type Composition,
   type DrawPart,
   type Random,
-  type Region,
 } from "../core";
 import { drawPestoFusillo } from "../foods/fusilli";
 import { drawCheeseShaving, scatterCheeseCrumbs } from "../foods/hard-cheese";
@@ -16,10 +15,6 @@ import { drawPesto } from "../foods/pesto";
 import { drawPartRing } from "../foods/ring";
 import { drawBowl } from "../vessels/bowl";
 import { VESSEL_COLORS } from "../vessels/surfaces";
-
-function getRegion(radius: number, concentration?: number): Region {
-  return createDiscRegion({ ...CENTER, radius }, concentration);
-}
 
 function drawPasta(random: Random): string {
   const createDrawFusillo =
@@ -30,12 +25,12 @@ function drawPasta(random: Random): string {
   return stackLayers(
     drawPesto(random, { ...CENTER, radiusX: 300, jitter: 0.03, vertexCount: 16 }),
     scatterParts(random, createDrawFusillo(1), {
-      region: getRegion(250),
+      region: createCenteredRegion(250),
       count: 36,
       minDistance: 62,
     }),
     scatterParts(random, createDrawFusillo(0.5), {
-      region: getRegion(225),
+      region: createCenteredRegion(225),
       count: 16,
       minDistance: 90,
     }),
@@ -56,7 +51,11 @@ function drawPasta(random: Random): string {
       { x: 245, y: 555, angle: 5 },
       { x: 225, y: 380, angle: 65 },
     ]),
-    scatterParts(random, drawLargePea, { region: getRegion(255, 0.3), count: 22, minDistance: 50 }),
+    scatterParts(random, drawLargePea, {
+      region: createCenteredRegion(255, 0.3),
+      count: 22,
+      minDistance: 50,
+    }),
     drawParts(random, createDrawFusillo(0), [
       { x: 345, y: 370, angle: -55 },
       { x: 490, y: 320, angle: 15 },
@@ -77,7 +76,7 @@ function drawPasta(random: Random): string {
 function drawDinner(random: Random): string {
   const topping = stackLayers(
     drawPesto(random, { x: 452, y: 436, radiusX: 72, radiusY: 64, vertexCount: 11 }),
-    scatterCheeseCrumbs(random, { region: getRegion(150, 1), count: 130 }),
+    scatterCheeseCrumbs(random, { region: createCenteredRegion(150, 1), count: 130 }),
     drawParts(random, drawCheeseShaving, [
       { x: 505, y: 392, angle: -35, scale: 1.15 },
       { x: 482, y: 378, angle: -80, scale: 1.05 },

@@ -1,14 +1,13 @@
 import {
   CENTER,
-  createDiscRegion,
+  createCenteredRegion,
   drawParts,
   scatterParts,
   stackLayers,
   type Composition,
   type Random,
-  type Region,
 } from "../core";
-import { drawLemonWedge } from "../foods/citrus-wedges";
+import { drawLemonWedge } from "../foods/citrus";
 import { drawCouscousHeap, scatterCouscous } from "../foods/couscous";
 import { drawPea } from "../foods/peas";
 import { drawPestoSpread } from "../foods/poured-sauces";
@@ -16,15 +15,15 @@ import { drawSalmonFillet, SALMON_STYLES } from "../foods/salmon";
 import { drawCherryTomato } from "../foods/tomatoes";
 import { drawPlate } from "../vessels/plate";
 
-function getRegion(radius: number): Region {
-  return createDiscRegion({ ...CENTER, radius });
-}
-
 function drawDinner(random: Random): string {
   const couscous = stackLayers(
     drawCouscousHeap(random, { ...CENTER, radius: 318 }),
-    scatterParts(random, drawPea, { region: getRegion(300), count: 80, minDistance: 32 }),
-    scatterCouscous(random, { region: getRegion(290), count: 60 }),
+    scatterParts(random, drawPea, {
+      region: createCenteredRegion(300),
+      count: 80,
+      minDistance: 32,
+    }),
+    scatterCouscous(random, { region: createCenteredRegion(290), count: 60 }),
   );
   const tomatoes = drawParts(random, drawCherryTomato, [
     { x: 250, y: 330, scale: 1.2 },

@@ -2,14 +2,14 @@ import {
   drawParts,
   getPolarPoint,
   repeatMarkup,
+  resolvePlacement,
   stackLayers,
   type Composition,
   type Placement,
   type Random,
 } from "../core";
-import { resolvePlacement } from "../core/nesting";
 import { drawAvocadoSlice } from "../foods/avocado";
-import { drawLimeWedge } from "../foods/citrus-wedges";
+import { drawLimeWedge } from "../foods/citrus";
 import { drawCorianderLeaf } from "../foods/coriander";
 import { drawTaco } from "../foods/filled-tortillas";
 import { drawLettuceLeaf } from "../foods/lettuce";

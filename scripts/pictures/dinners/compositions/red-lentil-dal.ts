@@ -1,45 +1,38 @@
 import {
   applyBlur,
   CENTER,
-  createDiscRegion,
+  createCenteredRegion,
   drawParts,
   scatterParts,
   stackLayers,
   type Composition,
   type Random,
-  type Region,
 } from "../core";
-import { drawLemonWedge } from "../foods/citrus-wedges";
-import { drawWiltedSpinach } from "../foods/cooked-greens";
+import { drawLemonWedge } from "../foods/citrus";
 import { drawCorianderLeaf } from "../foods/coriander";
 import { drawFlatbreadWedge } from "../foods/flatbread-wedge";
-import { scatterSpicePowder } from "../foods/ground-spices";
 import { scatterChoppedHerbs } from "../foods/herbs";
 import { scatterLentils } from "../foods/lentils";
+import { scatterSpicePowder } from "../foods/seasoning";
 import { drawSauceOverlay, drawSimmeredSauce, SAUCE_STYLES } from "../foods/simmered-sauces";
-import { drawCreamSwirl } from "../foods/yoghurt";
+import { drawWiltedSpinach } from "../foods/spinach";
 import { drawCopperBowl } from "../vessels/copper-bowl";
-
-function getRegion(radius: number): Region {
-  return createDiscRegion({ ...CENTER, radius });
-}
 
 function drawDinner(random: Random): string {
   const dal = stackLayers(
     drawSimmeredSauce(random, { ...CENTER, radius: 332 }, SAUCE_STYLES.dal),
-    scatterLentils(random, { region: getRegion(320), count: 560, minDistance: 15 }),
+    scatterLentils(random, { region: createCenteredRegion(320), count: 560, minDistance: 15 }),
     drawSauceOverlay({ ...CENTER, radius: 324 }, SAUCE_STYLES.dal),
     scatterParts(
       random,
       (_, placement) => drawWiltedSpinach(random, { ...placement, scale: 0.85 }),
-      { region: getRegion(280), count: 12, minDistance: 130 },
+      { region: createCenteredRegion(280), count: 18, minDistance: 108 },
     ),
-    scatterLentils(random, { region: getRegion(300), count: 210, minDistance: 22 }),
-    drawCreamSwirl(CENTER, 236),
-    scatterSpicePowder(random, { region: getRegion(220), count: 180 }),
+    scatterLentils(random, { region: createCenteredRegion(300), count: 210, minDistance: 22 }),
+    scatterSpicePowder(random, { region: createCenteredRegion(220), count: 180 }),
   );
   const coriander = stackLayers(
-    scatterChoppedHerbs(random, { region: getRegion(250), count: 30, minDistance: 36 }),
+    scatterChoppedHerbs(random, { region: createCenteredRegion(250), count: 30, minDistance: 36 }),
     drawParts(random, drawCorianderLeaf, [
       { x: 478, y: 410, angle: -40, scale: 1.4 },
       { x: 420, y: 424, angle: -150, scale: 1.3 },

@@ -1,21 +1,20 @@
 import {
   applyBlur,
   CENTER,
-  createDiscRegion,
+  createCenteredRegion,
   drawParts,
   repeatMarkup,
   scatterParts,
   stackLayers,
   type Composition,
   type Random,
-  type Region,
 } from "../core";
 import { drawCorianderLeaf } from "../foods/coriander";
 import { drawPoachedEgg } from "../foods/eggs";
 import { scatterFetaCrumbs } from "../foods/feta";
-import { scatterSpicePowder } from "../foods/ground-spices";
 import { scatterChoppedHerbs } from "../foods/herbs";
 import { drawPepperStrip } from "../foods/peppers";
+import { scatterSpicePowder } from "../foods/seasoning";
 import { drawSimmeredSauce, SAUCE_STYLES } from "../foods/simmered-sauces";
 import { scatterTomatoPulp } from "../foods/tomatoes";
 import { drawCastIronPan } from "../vessels/cast-iron-pan";
@@ -26,10 +25,6 @@ const EGG_PLACEMENTS = [
   { x: 530, y: 616, scale: 1.17 },
   { x: 274, y: 520, scale: 1.12 },
 ];
-
-function getRegion(radius: number): Region {
-  return createDiscRegion({ ...CENTER, radius });
-}
 
 function drawDinner(random: Random): string {
   const sauce = stackLayers(
@@ -42,23 +37,23 @@ function drawDinner(random: Random): string {
           scale: 0.66,
           color: index % 3 === 0 ? "orange" : "red",
         }),
-      { region: getRegion(290), count: 24, minDistance: 88 },
+      { region: createCenteredRegion(290), count: 24, minDistance: 88 },
     ),
-    scatterTomatoPulp(random, { region: getRegion(322), count: 70, minDistance: 40 }),
+    scatterTomatoPulp(random, { region: createCenteredRegion(322), count: 70, minDistance: 40 }),
   );
   const eggs = drawParts(random, drawPoachedEgg, EGG_PLACEMENTS);
   const garnish = stackLayers(
-    scatterSpicePowder(random, { region: getRegion(290), count: 180 }),
+    scatterSpicePowder(random, { region: createCenteredRegion(290), count: 180 }),
     repeatMarkup(4, () =>
       scatterFetaCrumbs(random, {
-        region: getRegion(320),
+        region: createCenteredRegion(320),
         count: 10,
         minDistance: 112,
         occupiedPoints: [...EGG_PLACEMENTS],
       }),
     ),
     scatterChoppedHerbs(random, {
-      region: getRegion(310),
+      region: createCenteredRegion(310),
       count: 44,
       minDistance: 54,
       occupiedPoints: [...EGG_PLACEMENTS],

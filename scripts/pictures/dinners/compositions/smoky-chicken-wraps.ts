@@ -1,11 +1,17 @@
-import { drawParts, stackLayers, type Composition, type Placement, type Random } from "../core";
-import { resolvePlacement } from "../core/nesting";
-import { drawChickenPiece } from "../foods/chicken-pieces";
-import { drawLimeWedge } from "../foods/citrus-wedges";
-import { applyPaprika } from "../foods/dry-spices";
+import {
+  drawParts,
+  resolvePlacement,
+  stackLayers,
+  type Composition,
+  type Placement,
+  type Random,
+} from "../core";
+import { drawChickenStrip } from "../foods/chicken-pieces";
+import { drawLimeWedge } from "../foods/citrus";
 import { drawWrap } from "../foods/filled-tortillas";
 import { drawLettuceLeaf } from "../foods/lettuce";
 import { drawMayonnaiseDrizzle } from "../foods/mayonnaise";
+import { applyPaprika } from "../foods/seasoning";
 import { drawWoodenBoard } from "../vessels/wooden-board";
 
 const LETTUCE_PLACEMENTS: Placement[] = [
@@ -17,21 +23,20 @@ const LETTUCE_PLACEMENTS: Placement[] = [
   { x: 0, y: -20, angle: -90 },
 ];
 const CHICKEN_PLACEMENTS: Placement[] = [
-  { x: 0, y: -6, angle: 80 },
-  { x: 36, y: -190, angle: 24 },
-  { x: -44, y: -176, angle: -34 },
-  { x: 70, y: -124, angle: -56 },
-  { x: -66, y: -108, angle: 48 },
-  { x: 30, y: -58, angle: -36 },
-  { x: -30, y: -62, angle: 28 },
-  { x: 4, y: -128, angle: -14 },
+  { x: 0, y: -20, angle: 84, scale: 0.75 },
+  { x: -66, y: -136, angle: 66, scale: 0.78 },
+  { x: 68, y: -140, angle: -68, scale: 0.78 },
+  { x: -20, y: -164, angle: 80, scale: 0.75 },
+  { x: 28, y: -156, angle: -76, scale: 0.75 },
+  { x: -30, y: -70, angle: 58, scale: 0.75 },
+  { x: 26, y: -72, angle: -62, scale: 0.78 },
 ];
 
 function drawChickenWrap(random: Random, wrap: Placement): string {
   const resolve = (placement: Placement): Placement => resolvePlacement(wrap, placement);
   const filling = stackLayers(
     drawParts(random, drawLettuceLeaf, LETTUCE_PLACEMENTS.map(resolve)),
-    applyPaprika(drawParts(random, drawChickenPiece, CHICKEN_PLACEMENTS.map(resolve))),
+    applyPaprika(drawParts(random, drawChickenStrip, CHICKEN_PLACEMENTS.map(resolve))),
     // A drizzle of yoghurt has the same appearance as one of mayonnaise.
     drawMayonnaiseDrizzle(random, {
       ...resolve({ x: 0, y: -116, angle: -16 }),

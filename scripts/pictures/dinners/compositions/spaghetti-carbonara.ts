@@ -2,7 +2,7 @@ import {
   applyBlur,
   applyMaterial,
   CENTER,
-  createDiscRegion,
+  createCenteredRegion,
   defineMaterial,
   drawCircle,
   repeatMarkup,
@@ -11,7 +11,6 @@ import {
   transformAround,
   type Composition,
   type Random,
-  type Region,
 } from "../core";
 import { drawBaconPiece } from "../foods/bacon";
 import { scatterCheeseCrumbs } from "../foods/hard-cheese";
@@ -42,10 +41,6 @@ const CARBONARA_STRAND_STYLE: StrandStyle = {
   }),
 };
 
-function getRegion(radius: number, concentration?: number): Region {
-  return createDiscRegion({ ...CENTER, radius }, concentration);
-}
-
 function drawTwirl(random: Random): string {
   return repeatMarkup(3, (index) => {
     const startRadius = 140 - index * 36;
@@ -73,10 +68,10 @@ function drawDinner(random: Random): string {
     scatterParts(
       random,
       (_, placement) => drawBaconPiece(random, { ...placement, scale: random.range(0.8, 1.2) }),
-      { region: getRegion(240, 0.6), count: 19, minDistance: 76 },
+      { region: createCenteredRegion(240, 0.6), count: 19, minDistance: 76 },
     ),
-    scatterCheeseCrumbs(random, { region: getRegion(90, 0.9), count: 200 }),
-    scatterBlackPepper(random, { region: getRegion(280, 0.8), count: 220 }),
+    scatterCheeseCrumbs(random, { region: createCenteredRegion(90, 0.9), count: 200 }),
+    scatterBlackPepper(random, { region: createCenteredRegion(280, 0.8), count: 220 }),
   );
   return drawPlate(random, transformAround({ ...CENTER, scale: 1.06 }, contents), {
     glazeColor: "#28467a",

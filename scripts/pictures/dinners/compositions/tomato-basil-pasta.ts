@@ -1,5 +1,6 @@
 import {
   CENTER,
+  createCenteredRegion,
   createDiscRegion,
   drawParts,
   stackLayers,
@@ -16,7 +17,7 @@ import { drawCherryTomato, drawTomatoSauce, scatterTomatoPulp } from "../foods/t
 import { drawBowl } from "../vessels/bowl";
 
 function drawDinner(random: Random): string {
-  const wholeRegion = createDiscRegion({ ...CENTER, radius: 290 });
+  const wholeRegion = createCenteredRegion(290);
   const pasta = stackLayers(
     drawTomatoSauce(random, { ...CENTER, radiusX: 282, jitter: 0.05, vertexCount: 14 }, "#c8300f"),
     drawSpaghettiNest(random, CENTER, TOMATO_STRAND_STYLE),
@@ -31,7 +32,7 @@ function drawDinner(random: Random): string {
       vertexCount: 13,
     }),
     scatterTomatoPulp(random, {
-      region: createDiscRegion({ ...CENTER, radius: 275 }, 0.8),
+      region: createCenteredRegion(275, 0.8),
       count: 52,
       minDistance: 30,
     }),

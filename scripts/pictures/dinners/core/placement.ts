@@ -1,4 +1,4 @@
-import { roundToTenth, type Point } from "./geometry";
+import { getPolarPoint, roundToTenth, type Point } from "./geometry";
 import type { Random } from "./random";
 import { drawGroup } from "./shapes";
 
@@ -28,4 +28,18 @@ export function drawParts<PartPlacement extends Placement>(
   placements: readonly PartPlacement[],
 ): string {
   return placements.map((placement) => draw(random, placement)).join("");
+}
+
+/**
+ * Converts `child` from the coordinates of `parent` to canvas coordinates. Unlike `placePart`, it
+ * lets each child apply its own material without rotating the light.
+ */
+export function resolvePlacement(parent: Placement, child: Placement): Placement {
+  const { angle = 0, scale = 1 } = parent;
+  const pointOnAxis = getPolarPoint(parent, child.x * scale, angle);
+  return {
+    ...getPolarPoint(pointOnAxis, child.y * scale, angle + 90),
+    angle: angle + (child.angle ?? 0),
+    scale: scale * (child.scale ?? 1),
+  };
 }

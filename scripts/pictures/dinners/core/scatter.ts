@@ -1,3 +1,4 @@
+import { CENTER } from "./document";
 import { TAU, type Bounds, type Circle, type Ellipse, type Point } from "./geometry";
 import type { Placement } from "./placement";
 import type { Random } from "./random";
@@ -34,6 +35,11 @@ export function createEllipseRegion(
 /** See `createEllipseRegion` for `concentration`. */
 export function createDiscRegion({ x, y, radius }: Circle, concentration?: number): Region {
   return createEllipseRegion({ x, y, radiusX: radius, radiusY: radius }, concentration);
+}
+
+/** Returns a disc around `CENTER`. See `createEllipseRegion` for `concentration`. */
+export function createCenteredRegion(radius: number, concentration?: number): Region {
+  return createDiscRegion({ ...CENTER, radius }, concentration);
 }
 
 export function createRectRegion({ left, top, right, bottom }: Bounds): Region {

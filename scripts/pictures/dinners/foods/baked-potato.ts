@@ -10,13 +10,13 @@ import {
   drawPath,
   drawStroke,
   placePart,
+  resolvePlacement,
   scatterParts,
   stackLayers,
   type Placement,
   type Random,
   type Vertex,
 } from "../core";
-import { resolvePlacement } from "../core/nesting";
 
 const SKIN_MATERIAL = defineMaterial({
   warp: 9,

@@ -13,8 +13,8 @@ import {
   scatterParts,
   stackLayers,
   type DrawPart,
-  type MaterialOptions,
   type Material,
+  type MaterialOptions,
   type Placement,
   type Random,
 } from "../core";

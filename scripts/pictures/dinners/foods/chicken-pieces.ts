@@ -48,27 +48,42 @@ const CHICKEN_STYLES = {
       ],
     }),
   },
-  greenCurry: {
-    color: "#f8e2b0",
-    searColor: "#c47a22",
+  honeySoy: {
+    color: "#e08c2c",
+    searColor: "#8a340a",
     material: defineMaterial({
       ...CHICKEN_OPTIONS,
-      warp: 8,
-      bevel: 9,
+      warp: 12,
+      bevel: 8,
       height: 26,
       bump: 0.2,
-      specularGain: 1.7,
-      elevation: 5,
-      shadowColor: "#3c4406",
-      shade: {
-        red: ".56 .69 .81 .89 .95",
-        green: ".48 .63 .78 .88 .95",
-        blue: ".18 .36 .6 .84 .95",
-      },
+      bumpFrequency: 0.035,
+      relief: 0.15,
+      gloss: 0.9,
+      shininess: 70,
+      specularGain: 1.5,
+      elevation: 9,
+      shadowOpacity: 0.7,
       stains: [
-        { color: "#c8801e", frequency: 0.05, threshold: 0.55, gain: 6, opacity: 0.55 },
-        { color: "#ccc864", frequency: 0.03, threshold: 0.54, gain: 6, opacity: 0.65 },
+        { color: "#92360a", frequency: 0.035, threshold: 0.48, gain: 5, opacity: 0.8 },
+        { color: "#4a1604", frequency: 0.06, threshold: 0.62, gain: 8, opacity: 0.7 },
       ],
+    }),
+  },
+  greenCurry: {
+    color: "#fce2b2",
+    searColor: "#dc9c48",
+    material: defineMaterial({
+      ...CHICKEN_OPTIONS,
+      warp: 10,
+      bevel: 11,
+      height: 30,
+      bump: 0.1,
+      specularGain: 1.8,
+      elevation: 5,
+      shadowColor: "#46500a",
+      shade: { red: ".6 .72 .83 .9 .95", green: ".44 .6 .76 .88 .95", blue: ".12 .3 .56 .83 .95" },
+      stains: [{ color: "#d8c058", frequency: 0.02, threshold: 0.52, gain: 5, opacity: 0.5 }],
     }),
   },
 } satisfies Record<string, ChickenStyle>;
@@ -89,12 +104,8 @@ const PIECE_OUTLINE: Vertex[] = [
   [-38, 20],
 ];
 
-/** Draws a piece, about 92 long and 64 wide. */
-export function drawChickenPiece(random: Random, placement: ChickenPlacement): string {
+function drawChicken(random: Random, placement: ChickenPlacement, outline: string): string {
   const { color, searColor, material }: ChickenStyle = CHICKEN_STYLES[placement.finish ?? "seared"];
-  const outline = buildClosedSpline(
-    PIECE_OUTLINE.map(([x, y]): Vertex => [x + random.range(-6, 6), y + random.range(-5, 5)]),
-  );
   const searPath = buildBlob(random, {
     x: random.range(-12, 12),
     radiusX: 34,
@@ -113,4 +124,18 @@ export function drawChickenPiece(random: Random, placement: ChickenPlacement): s
     material,
     placePart(placement, drawPath(outline, color), clipToPath(outline, sear + fibers)),
   );
+}
+
+/** Draws a piece, about 92 long and 64 wide. */
+export function drawChickenPiece(random: Random, placement: ChickenPlacement): string {
+  const outline = buildClosedSpline(
+    PIECE_OUTLINE.map(([x, y]): Vertex => [x + random.range(-8, 8), y + random.range(-7, 7)]),
+  );
+  return drawChicken(random, placement, outline);
+}
+
+/** Draws a strip, about 175 long and 72 wide. */
+export function drawChickenStrip(random: Random, placement: ChickenPlacement): string {
+  const outline = buildBlob(random, { radiusX: 88, radiusY: 36, jitter: 0.14, vertexCount: 10 });
+  return drawChicken(random, placement, outline);
 }

@@ -1,14 +1,17 @@
 import {
   applyMaterial,
   buildBlob,
+  clipToPath,
   defineMaterial,
   defineRadialGradient,
   drawCircle,
   drawEllipse,
   drawPath,
+  drawStroke,
   GREEN_SHADE,
   placePart,
   repeatMarkup,
+  stackLayers,
   type Placement,
   type Random,
 } from "../core";
@@ -31,6 +34,8 @@ const FLESH_FILL = defineRadialGradient([
   [0.88, "#c4e288"],
   [1, "#7cb840"],
 ]);
+const CHUNK_SKIN_PATH = "M20-44Q50 0 20 44";
+const CHUNK_PATH = `${CHUNK_SKIN_PATH}L-32 5Q-36 0-32-5Z`;
 const SEED_CHAMBER_PATH = "M4 0L20-21Q40 0 20 21Z";
 
 function drawSeedChamber(index: number): string {
@@ -55,6 +60,33 @@ export function drawCucumberSlice(random: Random, placement: Placement): string 
       drawPath(buildBlob(random, { radiusX: 54, jitter: 0.02, vertexCount: 18 }), "#2c6a20"),
       drawCircle({ x: 0, y: 0, radius: 49 }, FLESH_FILL),
       repeatMarkup(3, drawSeedChamber),
+    ),
+  );
+}
+
+/** Draws a thick quarter of a slice, about 70 units across. */
+export function drawCucumberChunk(_random: Random, placement: Placement): string {
+  const side = { ...placement, x: placement.x + 7, y: placement.y + 10 };
+  return applyMaterial(
+    CUCUMBER_MATERIAL,
+    stackLayers(
+      placePart(
+        side,
+        drawPath(CHUNK_PATH, "#a8cc68"),
+        drawStroke(CHUNK_SKIN_PATH, { color: "#245c1a", width: 11 }),
+      ),
+      placePart(
+        placement,
+        clipToPath(
+          CHUNK_PATH,
+          placePart(
+            { x: -36, y: 0, scale: 1.45 },
+            drawCircle({ x: 0, y: 0, radius: 49 }, FLESH_FILL),
+            drawSeedChamber(0),
+          ),
+        ),
+        drawStroke(CHUNK_SKIN_PATH, { color: "#2c6a20", width: 7 }),
+      ),
     ),
   );
 }

@@ -3,7 +3,6 @@ import {
   buildBlob,
   defineMaterial,
   drawPath,
-  drawRect,
   placePart,
   scatterParts,
   type MaterialOptions,
@@ -32,12 +31,12 @@ const CRUMB_MATERIAL = defineMaterial({ ...FETA_OPTIONS, height: 5, elevation: 3
 const FETA_COLOR = "#fffcf2";
 
 export function drawFetaChunk(random: Random, placement: Placement): string {
-  const bounds = { left: -30, top: -27, right: random.range(25, 35), bottom: random.range(22, 30) };
+  const outline = buildBlob(random, { radiusX: 32, radiusY: 25, jitter: 0.3, vertexCount: 9 });
   const side = { ...placement, x: placement.x + 5, y: placement.y + 7 };
   return applyMaterial(
     CHUNK_MATERIAL,
-    placePart(side, drawRect(bounds, "#e9ddc0", { rx: 7 })) +
-      placePart(placement, drawRect(bounds, FETA_COLOR, { rx: 6 })),
+    placePart(side, drawPath(outline, "#e9ddc0")) +
+      placePart(placement, drawPath(outline, FETA_COLOR)),
   );
 }
 

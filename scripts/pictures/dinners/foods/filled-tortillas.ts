@@ -2,9 +2,12 @@ import {
   applyBlur,
   applyMaterial,
   buildBlob,
+  createEllipseRegion,
   defineRadialGradient,
+  drawPath,
   drawStroke,
   placePart,
+  scatterParts,
   stackLayers,
   type Placement,
   type Random,
@@ -43,9 +46,9 @@ const TACO_SIDE_PATHS = [
   "M50-168C168-120 168 120 50 168C114 90 114-90 50-168Z",
 ];
 
-const FOLD_BASE_PATH = "M-296 0C-304-170-160-286 0-286C160-286 304-170 296 0Z";
+const FOLD_BASE_PATH = "M-296 0C-304-166-160-276 0-276C160-276 304-166 296 0Z";
 const FOLD_TOP_PATH =
-  "M-298-4C-264-112-140-166 0-166C140-166 264-112 298-4Q296 18 262 20Q0 32-262 20Q-296 18-298-4Z";
+  "M-298-4C-282-128-150-190 0-190C150-190 282-128 298-4Q296 18 262 20Q0 32-262 20Q-296 18-298-4Z";
 
 const WEDGE_BASE_PATH = "M6-14L160 254Q0 340-150 258Z";
 const WEDGE_TOP_PATH = "M-10-8Q-4-12 0-2L84 206Q-30 258-146 226Z";
@@ -113,14 +116,40 @@ export function drawTaco(
   );
 }
 
+function drawToastedPatches(random: Random): string {
+  const patches = scatterParts(
+    random,
+    (_, placement) => {
+      const outline = buildBlob(random, {
+        radiusX: random.range(12, 34),
+        radiusY: random.range(9, 18),
+        jitter: 0.4,
+      });
+      return placePart(
+        placement,
+        drawPath(outline, random.pick(["#b45c14", "#96420c", "#c8741c"]), { opacity: 0.6 }),
+      );
+    },
+    {
+      region: createEllipseRegion({ x: 0, y: -70, radiusX: 220, radiusY: 76 }),
+      count: 36,
+      minDistance: 26,
+    },
+  );
+  return applyBlur(3.5, patches);
+}
+
 /** Draws a tortilla folded along y 0. `filling` shows along the open, curved edge above it. */
 export function drawTortillaFold(random: Random, placement: Placement, filling: string): string {
   return stackLayers(
-    drawFlatLayer(random, placement, FOLD_BASE_PATH, SOFT_STYLE),
+    drawFlatLayer(random, placement, FOLD_BASE_PATH, CRISP_STYLE),
     filling,
     applyMaterial(
       DOMED_TORTILLA_MATERIAL,
-      placePart(placement, drawTortillaSurface(random, FOLD_TOP_PATH, CRISP_STYLE)),
+      placePart(
+        placement,
+        drawTortillaSurface(random, FOLD_TOP_PATH, CRISP_STYLE, drawToastedPatches(random)),
+      ),
     ),
   );
 }

@@ -5,7 +5,6 @@ import {
   clipToPath,
   defineMaterial,
   drawPath,
-  drawStroke,
   placePart,
   repeatMarkup,
   stackLayers,
@@ -45,16 +44,21 @@ const FACE_MATERIAL = defineMaterial({
 const SLICE_PATH =
   "M-92-50H72Q108-50 108-16V18Q108 50 72 50H-92Q-108 50-108 36V12Q-106 2-96 0Q-106-2-108-12V-36Q-108-50-92-50Z";
 
-function drawSearMarks(random: Random): string {
+/** Draws the irregular browning of the areas that touch the pan. */
+function drawBrowning(random: Random): string {
   return repeatMarkup(4, (index) => {
-    const x = index * 46 - 82 + random.range(-3, 3);
-    const mark = `M${x} 36l26-72`;
+    const center = { x: index * 44 - 66, y: random.range(-12, 12) };
+    const patch = buildBlob(random, { ...center, radiusX: 34, radiusY: 27, jitter: 0.4 });
+    const core = buildBlob(random, {
+      x: center.x + random.range(-14, 14),
+      y: random.range(-18, 18),
+      radiusX: 18,
+      radiusY: 12,
+      jitter: 0.5,
+    });
     return stackLayers(
-      applyBlur(5, drawStroke(mark, { color: "#c8660e", width: 24, opacity: 0.7 })),
-      applyBlur(
-        2,
-        drawStroke(mark, { color: "#702406", width: random.range(10, 14), opacity: 0.85 }),
-      ),
+      applyBlur(4, drawPath(patch, "#c8660e", { opacity: 0.75 })),
+      applyBlur(4, drawPath(core, "#843008", { opacity: 0.65 })),
     );
   });
 }
@@ -66,13 +70,13 @@ export function drawHalloumiSlice(random: Random, placement: Placement): string 
     drawPath(SLICE_PATH, "#fff4d8"),
   );
   const crust = drawPath(
-    buildBlob(random, { radiusX: 101, radiusY: 43, jitter: 0.12, vertexCount: 12 }),
+    buildBlob(random, { radiusX: 96, radiusY: 39, jitter: 0.12, vertexCount: 12 }),
     "#eca028",
   );
   const face = placePart(
     placement,
     drawPath(SLICE_PATH, "#ffecbc"),
-    clipToPath(SLICE_PATH, applyBlur(6, crust) + drawSearMarks(random)),
+    clipToPath(SLICE_PATH, applyBlur(3, crust) + drawBrowning(random)),
   );
   return stackLayers(applyMaterial(SIDE_MATERIAL, side), applyMaterial(FACE_MATERIAL, face));
 }

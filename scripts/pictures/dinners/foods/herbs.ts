@@ -16,7 +16,7 @@ import {
   type ScatterOptions,
 } from "../core";
 
-export const LEAF_MATERIAL = defineMaterial({
+const LEAF_MATERIAL = defineMaterial({
   warp: 2.5,
   bevel: 7,
   height: 20,
@@ -29,7 +29,7 @@ export const LEAF_MATERIAL = defineMaterial({
   shade: GREEN_SHADE,
   shadowColor: "#2a0c00",
 });
-export const HERB_MATERIAL = defineMaterial({
+const HERB_MATERIAL = defineMaterial({
   warp: 2,
   warpFrequency: 0.15,
   bevel: 1.4,

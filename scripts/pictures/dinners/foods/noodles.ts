@@ -45,17 +45,18 @@ export const SOY_NOODLE_STYLE: NoodleStyle = {
   }),
 };
 export const PEANUT_NOODLE_STYLE: NoodleStyle = {
-  width: 17,
-  crimp: 5.5,
+  width: 15,
+  crimp: 1.8,
   lightColor: "#ffdc92",
   darkColor: "#f2bc66",
   edgeColor: "#cc8636",
-  gapColor: "#bc782c",
+  gapColor: "#a05c18",
   highlightColor: "#ffecbc",
   material: defineMaterial({
     ...NOODLE_MATERIAL_OPTIONS,
-    shadowColor: "#7a3a08",
-    stains: [{ color: "#dc9434", frequency: 0.014, threshold: 0.48, gain: 5, opacity: 0.6 }],
+    shadowColor: "#6a2c04",
+    gloss: 0.8,
+    stains: [{ color: "#d0842a", frequency: 0.016, threshold: 0.48, gain: 7, opacity: 0.7 }],
   }),
 };
 
@@ -108,16 +109,26 @@ function drawNoodleBundle(
   });
 }
 
+/** Draws loops of noodles that touch the edge of `area`. `layerIndex` 0 is the bottom layer. */
+export function drawNoodleLayer(
+  random: Random,
+  area: Circle,
+  layerIndex: number,
+  style: NoodleStyle,
+): string {
+  const bundles = repeatMarkup(BUNDLES_PER_LAYER, (index) => {
+    const angle = (index * 360) / BUNDLES_PER_LAYER + layerIndex * 29;
+    const radius = area.radius * random.range(0.4, layerIndex < 2 ? 0.85 : 0.62);
+    const loop = { ...getPolarPoint(area, area.radius - radius, angle), radius };
+    return drawNoodleBundle(random, loop, angle, style);
+  });
+  return applyMaterial(style.material, applyBlur(1.1, bundles));
+}
+
 /** Fills `area` with tangled noodles. Each layer is narrower than the one below it. */
 export function drawNoodleHeap(random: Random, area: Circle, style: NoodleStyle): string {
   return repeatMarkup(LAYER_COUNT, (layerIndex) => {
-    const layerRadius = area.radius - 8 - layerIndex ** 2 * 4;
-    const bundles = repeatMarkup(BUNDLES_PER_LAYER, (index) => {
-      const angle = (index * 360) / BUNDLES_PER_LAYER + layerIndex * 29;
-      const radius = layerRadius * random.range(0.4, layerIndex < 2 ? 0.85 : 0.62);
-      const loop = { ...getPolarPoint(area, layerRadius - radius, angle), radius };
-      return drawNoodleBundle(random, loop, angle, style);
-    });
-    return applyMaterial(style.material, applyBlur(1.1, bundles));
+    const radius = area.radius - 8 - layerIndex ** 2 * 4;
+    return drawNoodleLayer(random, { ...area, radius }, layerIndex, style);
   });
 }

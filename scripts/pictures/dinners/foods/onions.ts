@@ -1,9 +1,9 @@
 import {
   applyMaterial,
+  buildArc,
   defineMaterial,
-  drawEllipse,
   drawPath,
-  mixColors,
+  drawStroke,
   placePart,
   roundToTenth,
   type Placement,
@@ -21,8 +21,16 @@ const ONION_MATERIAL = defineMaterial({
     { color: "#2e0c12", frequency: 0.05, threshold: 0.64, gain: 9, opacity: 0.8 },
   ],
 });
+const SLIVER_MATERIAL = defineMaterial({
+  warp: 3,
+  bevel: 2,
+  height: 4,
+  gloss: 0.6,
+  elevation: 4.5,
+  shadowColor: "#3a0c1c",
+  shade: { red: ".5 .66 .8 .9 .95", green: ".2 .4 .66 .87 .95", blue: ".34 .52 .72 .88 .95" },
+});
 const RED_ONION_LAYER_COLORS = ["#8a2a4c", "#c97a8e", "#e0a8a4", "#ecc4a8", "#f2d6a4"];
-const SPRING_ONION_COLORS = ["#62b438", "#7cc444", "#a9d862", "#4ca42e"];
 
 export function drawRedOnionWedge(random: Random, placement: Placement): string {
   const scale = (placement.scale ?? 1) * roundToTenth(random.range(0.85, 1.05));
@@ -35,16 +43,17 @@ export function drawRedOnionWedge(random: Random, placement: Placement): string 
   return applyMaterial(ONION_MATERIAL, placePart({ ...placement, scale }, ...layers));
 }
 
-/** Unlit: apply `DICE_MATERIAL` to the whole layer. */
-export function drawSpringOnionRing(random: Random, placement: Placement): string {
-  const ring = { x: 0, y: 0, radiusX: random.range(11, 18), radiusY: random.range(8, 10.5) };
-  const innerRing = { ...ring, radiusX: ring.radiusX - 2.4, radiusY: ring.radiusY - 2.4 };
-  const color = random.pick(SPRING_ONION_COLORS);
-  const sideColor = mixColors(color, "#2f7a18", 0.4);
-  return placePart(
-    placement,
-    drawEllipse({ ...ring, x: 2, y: 2.5 }, "none", { stroke: sideColor, "stroke-width": 6 }),
-    drawEllipse(ring, "none", { stroke: color, "stroke-width": 5 }),
-    drawEllipse(innerRing, "none", { stroke: "#d9f0a6", "stroke-width": 1.8 }),
+export function drawRedOnionSliver(random: Random, placement: Placement): string {
+  const radius = random.range(46, 62);
+  const halfSweep = random.range(55, 80);
+  const buildLayer = (inset: number): string =>
+    buildArc({ x: -radius * 0.7, y: 0, radius: radius - inset }, -halfSweep, halfSweep);
+  return applyMaterial(
+    SLIVER_MATERIAL,
+    placePart(
+      placement,
+      drawStroke(buildLayer(0), { color: "#94286a", width: 11 }),
+      drawStroke(buildLayer(4), { color: "#f2d8e6", width: 6 }),
+    ),
   );
 }

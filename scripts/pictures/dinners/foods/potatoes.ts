@@ -9,7 +9,7 @@ import {
   type Random,
 } from "../core";
 
-export const POTATO_MATERIAL = defineMaterial({
+const POTATO_MATERIAL = defineMaterial({
   height: 11,
   bump: 0.16,
   bumpFrequency: 0.08,

@@ -10,8 +10,8 @@ import {
   getPolarPoint,
   placePart,
   repeatMarkup,
-  type Placement,
   type Circle,
+  type Placement,
   type Random,
   type Vertex,
 } from "../core";

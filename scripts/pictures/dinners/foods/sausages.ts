@@ -9,11 +9,13 @@ import {
   drawPath,
   placePart,
   repeatMarkup,
+  stackLayers,
+  type MaterialOptions,
   type Placement,
   type Random,
 } from "../core";
 
-const SAUSAGE_MATERIAL = defineMaterial({
+const SAUSAGE_OPTIONS: Partial<MaterialOptions> = {
   warp: 5,
   warpFrequency: 0.022,
   bevel: 15,
@@ -31,7 +33,29 @@ const SAUSAGE_MATERIAL = defineMaterial({
     { color: "#dc8434", frequency: 0.06, threshold: 0.55, gain: 5, opacity: 0.4 },
     { color: "#7c2206", frequency: 0.03, threshold: 0.52, gain: 5, opacity: 0.55 },
   ],
+};
+const SAUSAGE_MATERIAL = defineMaterial(SAUSAGE_OPTIONS);
+const CHUNK_MATERIAL = defineMaterial({
+  ...SAUSAGE_OPTIONS,
+  warp: 7,
+  bevel: 11,
+  height: 34,
+  elevation: 9,
 });
+const CUT_FACE_MATERIAL = defineMaterial({
+  warp: 6,
+  bevel: 3,
+  height: 8,
+  bump: 0.4,
+  bumpFrequency: 0.13,
+  gloss: 0.5,
+  elevation: 0,
+  stains: [
+    { color: "#f6cc88", frequency: 0.2, threshold: 0.56, gain: 8, opacity: 0.55 },
+    { color: "#8c3a10", frequency: 0.08, threshold: 0.52, gain: 6, opacity: 0.7 },
+  ],
+});
+const CHUNK_PATH = "M-38-37Q0-42 38-38C62-36 62 36 38 38Q0 42-38 37C-60 34-60-34-38-37Z";
 
 function buildOutline(bend: number): string {
   return buildClosedSpline([
@@ -70,5 +94,26 @@ export function drawSausage(random: Random, placement: Placement): string {
       drawPath(outline, "#c86c28"),
       clipToPath(outline, applyBlur(9, sear) + applyBlur(4, char)),
     ),
+  );
+}
+
+/** Draws a browned chunk, 110 long and 78 wide, whose cut face is at positive x. */
+export function drawSausageChunk(random: Random, placement: Placement): string {
+  const sear = buildBlob(random, {
+    x: -10,
+    y: random.range(-8, 8),
+    radiusX: 36,
+    radiusY: 20,
+    jitter: 0.3,
+  });
+  const casing = placePart(
+    placement,
+    drawPath(CHUNK_PATH, "#b45a20"),
+    applyBlur(6, drawPath(sear, "#5c1804", { opacity: 0.85 })),
+  );
+  const cutFace = buildBlob(random, { x: 34, radiusX: 19, radiusY: 33, jitter: 0.06 });
+  return stackLayers(
+    applyMaterial(CHUNK_MATERIAL, casing),
+    applyMaterial(CUT_FACE_MATERIAL, placePart(placement, drawPath(cutFace, "#dc9848"))),
   );
 }

@@ -70,7 +70,7 @@ export const SAUCE_STYLES = {
     }),
   },
   greenCurry: {
-    color: "#d2d078",
+    color: "#d0cc68",
     edgeColor: "#98a02a",
     material: defineMaterial({
       ...THICK_SAUCE_OPTIONS,
@@ -81,7 +81,7 @@ export const SAUCE_STYLES = {
       shade: { red: ".5 .64 .78 .88 .95", green: ".56 .68 .8 .89 .95", blue: ".2 .4 .62 .84 .95" },
       stains: [
         { color: "#f0ecb4", frequency: 0.009, threshold: 0.48, gain: 5, opacity: 0.7 },
-        { color: "#a4ae30", frequency: 0.014, threshold: 0.5, gain: 4, opacity: 0.7 },
+        { color: "#8ea422", frequency: 0.014, threshold: 0.5, gain: 4, opacity: 0.7 },
       ],
     }),
   },

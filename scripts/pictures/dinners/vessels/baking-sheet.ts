@@ -21,9 +21,6 @@ interface BakingSheetOptions {
 const OUTER_BOUNDS: Bounds = { left: 62, top: 124, right: 838, bottom: 760 };
 const METAL_COLOR = "#57565a";
 
-/** The area that contents can cover, before rotation. */
-export const SHEET_FOOD_BOUNDS: Bounds = insetBounds(OUTER_BOUNDS, 56);
-
 const PARCHMENT_MATERIAL = defineMaterial({
   warp: 9,
   warpFrequency: 0.02,

@@ -8,13 +8,11 @@ import {
   type Random,
 } from "../core";
 import {
-  defineRimGradient,
   defineWallGradient,
-  drawArcHighlight,
   drawCenteredCircle,
+  drawCenteredHighlight,
+  drawRoundBody,
   drawSpeckles,
-  drawVesselShadow,
-  SHADOW_COLOR,
   VESSEL_COLORS,
 } from "./surfaces";
 
@@ -34,19 +32,16 @@ export function drawBowl(random: Random, contents: string, options: BowlOptions 
   } = options;
   const foodShadow = { x: CENTER.x + 4, y: CENTER.y + 6, radius: 322 };
   return stackLayers(
-    drawVesselShadow(drawCenteredCircle(400, SHADOW_COLOR)),
-    drawCenteredCircle(402, defineRimGradient(rimColor)),
-    drawCenteredCircle(386, defineWallGradient(glazeColor)),
+    drawRoundBody({
+      radius: 402,
+      rimWidth: 16,
+      rimColor,
+      wallFill: defineWallGradient(glazeColor),
+    }),
     drawCenteredCircle(386, "none", { stroke: "#b98f5e", "stroke-width": 2.5, opacity: 0.6 }),
     drawSpeckles(random, 290, 383),
-    drawArcHighlight(
-      { ...CENTER, radius: 395 },
-      { side: "topLeft", width: 4, opacity: 0.7, blur: 2 },
-    ),
-    drawArcHighlight(
-      { ...CENTER, radius: 362 },
-      { side: "bottomRight", width: 12, opacity: 0.7, blur: 4 },
-    ),
+    drawCenteredHighlight(395, { side: "topLeft", width: 4, opacity: 0.7, blur: 2 }),
+    drawCenteredHighlight(362, { side: "bottomRight", width: 12, opacity: 0.7, blur: 4 }),
     applyBlur(
       14,
       drawCircle(foodShadow, scaleBrightness(mixColors(glazeColor, "#a05010", 0.6), 0.7), {

@@ -10,8 +10,8 @@ import {
 import {
   defineRimGradient,
   defineWallGradient,
-  drawArcHighlight,
   drawCenteredCircle,
+  drawCenteredHighlight,
   drawVesselShadow,
   SHADOW_COLOR,
   VESSEL_COLORS,
@@ -54,14 +54,8 @@ export function drawCasserole(contents: string, options: CasseroleOptions = {}):
     drawCenteredCircle(390, defineRimGradient(enamelColor)),
     drawCenteredCircle(371, "#3a302c"),
     drawCenteredCircle(366, defineWallGradient(VESSEL_COLORS.cream, 0.76)),
-    drawArcHighlight(
-      { ...CENTER, radius: 381 },
-      { side: "topLeft", width: 5, opacity: 0.7, blur: 2 },
-    ),
-    drawArcHighlight(
-      { ...CENTER, radius: 353 },
-      { side: "bottomRight", width: 8, opacity: 0.9, blur: 4 },
-    ),
+    drawCenteredHighlight(381, { side: "topLeft", width: 5, opacity: 0.7, blur: 2 }),
+    drawCenteredHighlight(353, { side: "bottomRight", width: 8, opacity: 0.9, blur: 4 }),
     applyBlur(8, drawCenteredCircle(336, "#8a5a30", { opacity: 0.45 })),
     contents,
   );

@@ -2,8 +2,8 @@ import { applyMaterial, CENTER, defineMaterial, drawPath, placePart, stackLayers
 import {
   defineRimGradient,
   defineWallGradient,
-  drawArcHighlight,
   drawCenteredCircle,
+  drawCenteredHighlight,
   drawVesselShadow,
   SHADOW_COLOR,
 } from "./surfaces";
@@ -40,14 +40,8 @@ export function drawCastIronPan(contents: string): string {
     applyMaterial(IRON_MATERIAL, drawHandles(IRON_COLOR)),
     drawCenteredCircle(390, defineRimGradient("#4a4644")),
     drawCenteredCircle(374, defineWallGradient("#242120", 0.5)),
-    drawArcHighlight(
-      { ...CENTER, radius: 383 },
-      { side: "topLeft", width: 3, opacity: 0.55, blur: 2 },
-    ),
-    drawArcHighlight(
-      { ...CENTER, radius: 362 },
-      { side: "bottomRight", width: 8, opacity: 0.25, blur: 4 },
-    ),
+    drawCenteredHighlight(383, { side: "topLeft", width: 3, opacity: 0.55, blur: 2 }),
+    drawCenteredHighlight(362, { side: "bottomRight", width: 8, opacity: 0.25, blur: 4 }),
     contents,
   );
 }

@@ -12,8 +12,8 @@ import {
 } from "../core";
 import {
   defineWallGradient,
-  drawArcHighlight,
   drawCenteredCircle,
+  drawCenteredHighlight,
   drawVesselShadow,
   SHADOW_COLOR,
 } from "./surfaces";
@@ -66,14 +66,8 @@ export function drawCopperBowl(contents: string): string {
     applyBlur(2, drawDimples()),
     drawCenteredCircle(364, "#6a3416"),
     drawCenteredCircle(361, defineWallGradient("#a8a29c", 0.45)),
-    drawArcHighlight(
-      { ...CENTER, radius: 389 },
-      { side: "topLeft", width: 3, opacity: 0.8, blur: 1 },
-    ),
-    drawArcHighlight(
-      { ...CENTER, radius: 350 },
-      { side: "bottomRight", width: 9, opacity: 0.8, blur: 4 },
-    ),
+    drawCenteredHighlight(389, { side: "topLeft", width: 3, opacity: 0.8, blur: 1 }),
+    drawCenteredHighlight(350, { side: "bottomRight", width: 9, opacity: 0.8, blur: 4 }),
     contents,
   );
 }

@@ -1,5 +1,6 @@
 import {
   applyMaterial,
+  createDiscRegion,
   defineLinearGradient,
   defineMaterial,
   drawCircle,
@@ -10,6 +11,7 @@ import {
   TOP_TO_BOTTOM,
   type Circle,
   type Point,
+  type Region,
 } from "../core";
 import { defineRimGradient, drawArcHighlight, drawVesselShadow, SHADOW_COLOR } from "./surfaces";
 
@@ -85,4 +87,9 @@ export function drawFryingPan(contents: string, options: FryingPanOptions = {}):
     drawArcHighlight(getCircle(348), { side: "bottomRight", width: 12, opacity: 0.22, blur: 8 }),
     contents,
   );
+}
+
+/** Returns a disc around `PAN_CENTER`. See `createEllipseRegion` for `concentration`. */
+export function createPanRegion(radius: number, concentration?: number): Region {
+  return createDiscRegion({ ...PAN_CENTER, radius }, concentration);
 }

@@ -2,18 +2,16 @@ import {
   applyBlur,
   CENTER,
   defineRadialGradient,
-  drawCircle,
   drawStroke,
   placePart,
   repeatMarkup,
   stackLayers,
 } from "../core";
 import {
-  defineRimGradient,
   defineWallGradient,
-  drawArcHighlight,
   drawCenteredCircle,
-  drawVesselShadow,
+  drawCenteredHighlight,
+  drawRoundBody,
   SHADOW_COLOR,
   VESSEL_COLORS,
 } from "./surfaces";
@@ -51,14 +49,14 @@ export function drawNoodleBowl(contents: string, options: NoodleBowlOptions = {}
     patternColor = rimColor,
   } = options;
   return stackLayers(
-    drawVesselShadow(drawCircle({ x: CENTER.x + 5, y: CENTER.y + 8, radius: 394 }, SHADOW_COLOR)),
-    drawCenteredCircle(396, defineRimGradient(rimColor)),
-    drawCenteredCircle(378, defineWallGradient(glazeColor, 0.72)),
+    drawRoundBody({
+      radius: 396,
+      rimWidth: 18,
+      rimColor,
+      wallFill: defineWallGradient(glazeColor, 0.72),
+    }),
     drawDashes(patternColor),
-    drawArcHighlight(
-      { ...CENTER, radius: 388 },
-      { side: "topLeft", width: 5, opacity: 0.7, blur: 2 },
-    ),
+    drawCenteredHighlight(388, { side: "topLeft", width: 5, opacity: 0.7, blur: 2 }),
     applyBlur(8, drawCenteredCircle(322, SHADOW_COLOR, { opacity: 0.35 })),
     contents,
     drawCenteredCircle(378, DEPTH_SHADE),

@@ -90,3 +90,24 @@ export function drawSpeckles(random: Random, innerRadius: number, outerRadius: n
 export function drawCenteredCircle(radius: number, fill: string, attributes?: Attributes): string {
   return drawCircle({ ...CENTER, radius }, fill, attributes);
 }
+
+/** Draws a reflection along a circle of `radius` around `CENTER`. */
+export function drawCenteredHighlight(radius: number, style: HighlightStyle): string {
+  return drawArcHighlight({ ...CENTER, radius }, style);
+}
+
+interface RoundBody {
+  radius: number;
+  rimWidth: number;
+  rimColor: string;
+  wallFill: string;
+}
+
+/** Draws the shadow, rim and inner wall of a bowl or plate around `CENTER`. */
+export function drawRoundBody({ radius, rimWidth, rimColor, wallFill }: RoundBody): string {
+  return stackLayers(
+    drawVesselShadow(drawCenteredCircle(radius - 2, SHADOW_COLOR)),
+    drawCenteredCircle(radius, defineRimGradient(rimColor)),
+    drawCenteredCircle(radius - rimWidth, wallFill),
+  );
+}

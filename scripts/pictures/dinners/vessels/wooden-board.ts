@@ -20,9 +20,6 @@ interface WoodenBoardOptions {
 const OUTER_BOUNDS: Bounds = { left: 62, top: 124, right: 838, bottom: 760 };
 const CORNER_RADIUS = 84;
 
-/** The area that contents can cover, before rotation. */
-export const BOARD_FOOD_BOUNDS: Bounds = insetBounds(OUTER_BOUNDS, 40);
-
 const BOARD_MATERIAL = defineMaterial({
   warp: 0,
   bevel: 5,

@@ -1,12 +1,10 @@
 import {
   applyMaterial,
-  buildArc,
   buildBlob,
   defineMaterial,
   drawCircle,
   drawEllipse,
   drawPath,
-  drawStroke,
   placePart,
   repeatMarkup,
   type Placement,
@@ -23,15 +21,6 @@ const TOMATO_MATERIAL = defineMaterial({
   gloss: 0.8,
   elevation: 7,
 });
-const ONION_MATERIAL = defineMaterial({
-  warp: 3,
-  bevel: 2,
-  height: 4,
-  gloss: 0.6,
-  elevation: 4.5,
-  shadowColor: "#3a0c1c",
-  shade: { red: ".5 .66 .8 .9 .95", green: ".2 .4 .66 .87 .95", blue: ".34 .52 .72 .88 .95" },
-});
 
 function drawSeedChamber(index: number): string {
   const seeds = repeatMarkup(4, (seedIndex) =>
@@ -47,7 +36,7 @@ function drawSeedChamber(index: number): string {
   );
 }
 
-/** Draws a raw cherry tomato with its cut face up. */
+/** Draws a halved cherry tomato with its cut face up. */
 export function drawCutCherryTomato(random: Random, placement: Placement): string {
   return applyMaterial(
     TOMATO_MATERIAL,
@@ -56,21 +45,6 @@ export function drawCutCherryTomato(random: Random, placement: Placement): strin
       drawPath(buildBlob(random, { radiusX: 40, radiusY: 38, jitter: 0.03 }), "#dc1e0e"),
       drawCircle({ x: 0, y: 0, radius: 34 }, "#f8543a"),
       repeatMarkup(2, drawSeedChamber),
-    ),
-  );
-}
-
-export function drawRedOnionSliver(random: Random, placement: Placement): string {
-  const radius = random.range(46, 62);
-  const halfSweep = random.range(55, 80);
-  const buildLayer = (inset: number): string =>
-    buildArc({ x: -radius * 0.7, y: 0, radius: radius - inset }, -halfSweep, halfSweep);
-  return applyMaterial(
-    ONION_MATERIAL,
-    placePart(
-      placement,
-      drawStroke(buildLayer(0), { color: "#94286a", width: 11 }),
-      drawStroke(buildLayer(4), { color: "#f2d8e6", width: 6 }),
     ),
   );
 }
