@@ -86,7 +86,7 @@ export const SCENES: Record<string, Scene> = {
     presses: [openPick],
   },
   reject: { document: trayBakePick, presses: [openPick, "Not this"] },
-  "reject-which-item": { document: trayBakePick, presses: [openPick, "Not this", "Say what"] },
+  "reject-which-item": { document: trayBakePick, presses: [openPick, "Not this", /^Which/] },
   "no-fit": {
     document: createPickState("pesto-pea-pasta"),
     presses: [openPick, "Not this", /^Too much washing/],
@@ -112,6 +112,14 @@ export const SCENES: Record<string, Scene> = {
   },
   "cooking-on-feet": createCookingScene(0),
   "cooking-timer-idle": createCookingScene(1),
+  "cooking-sit-down": {
+    document: {
+      session: createSession("pesto-pea-pasta", {
+        stepIndex: 2,
+        timers: [{ ...createRunningTimer(2, 334), totalSec: 480 }],
+      }),
+    },
+  },
   "cooking-timer-running": runningScene,
   "cooking-timer-paused": { ...runningScene, presses: ["Pause"] },
   "cooking-timer-finished": createCookingScene(1, [createRunningTimer(1, 0)]),
@@ -171,7 +179,7 @@ export const SCENES: Record<string, Scene> = {
   "settings-denied": {
     query: { permission: "denied" },
     presses: [settingsTab],
-    prepare: (app) => app.getControl("Dark", "radio").scrollIntoViewIfNeeded(),
+    prepare: (app) => app.getControl(/^Allow notifications/).scrollIntoViewIfNeeded(),
   },
   "settings-about": {
     presses: [settingsTab],

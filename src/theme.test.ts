@@ -13,7 +13,7 @@ const TEXT_PAIRS: ColorPair[] = [
   ...listPairs("textPrimary", ["background", "surface", "hero", ...TONE_BACKGROUNDS]),
   ...listPairs("textSecondary", ["background", "surface", ...TONE_BACKGROUNDS]),
   ...listPairs("accentText", ["background", "surface", "surfaceMuted", "hero"]),
-  ...listPairs("surface", ["secondary", "accentText", "textSecondary"]),
+  ...listPairs("surface", ["secondary", "warning", "accentText", "textSecondary"]),
   ...Object.values(TONES).map(({ foreground, background }): ColorPair => [foreground, background]),
   ["secondary", "surface"],
   ["onAccent", "accent"],

@@ -18,6 +18,13 @@ export function getDinner(catalog: Catalog, dinnerId: string): Dinner {
   return dinner;
 }
 
+/** Returns `dinner.ingredients` with the optional ones last. */
+export function listChecklistIngredients(dinner: Dinner): DinnerIngredient[] {
+  return [...dinner.ingredients].sort(
+    (first, second) => Number(first.optional) - Number(second.optional),
+  );
+}
+
 /** Returns the entries of `dinner.ingredients` that are neither optional nor assumed. */
 export function getRequiredIngredients(catalog: Catalog, dinner: Dinner): DinnerIngredient[] {
   return dinner.ingredients.filter(

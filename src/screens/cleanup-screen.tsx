@@ -10,6 +10,7 @@ import { RowCard, Section } from "@/components/ui/card";
 import { PictureTile } from "@/components/ui/picture";
 import { Row } from "@/components/ui/row";
 import { Screen, ScreenBody, ScreenFooter } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
 import { TitleHero } from "@/components/ui/title-hero";
 import { useStateOrGoBack } from "@/hooks/use-state-or-go-back";
 import { useServices } from "@/hooks/use-services";
@@ -44,6 +45,9 @@ export function CleanupScreen({ navigation }: RootScreenProps<"Cleanup">): React
       >
         {session.usedStockItems.length > 0 && (
           <Section title="Remove used-up food">
+            <Text variant="small" color="textSecondary" className="-mt-2">
+              Tick what you’ve finished.
+            </Text>
             <RowCard>
               {session.usedStockItems.map((item) => (
                 <UsedItemRow key={item.id} item={item} />

@@ -12,7 +12,7 @@ import { RoundButton } from "@/components/ui/round-button";
 import { Screen, ScreenFooter } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import type { CookSession } from "@/domain/cooking/session";
+import { findTimer, type CookSession } from "@/domain/cooking/session";
 import { estimateReadyAt } from "@/domain/cooking/timeline";
 import { formatClockTime } from "@/domain/format-time";
 import { useAlarmAnnouncement } from "@/hooks/use-alarm-announcement";
@@ -21,6 +21,7 @@ import { useBackHandler } from "@/hooks/use-back-handler";
 import { useClockValue } from "@/hooks/use-clock-value";
 import { useStateOrGoBack } from "@/hooks/use-state-or-go-back";
 import { useFinishCooking } from "@/hooks/use-finish-cooking";
+import { useLayoutClass } from "@/hooks/use-layout-class";
 import { useServices } from "@/hooks/use-services";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
 import { selectCookingSession, selectHasRunningTimer } from "@/store/cooking/cooking-selectors";
@@ -52,6 +53,10 @@ function CookingSteps({ session }: { session: CookSession }): ReactElement {
   const { stepIndex, servings } = session;
   const dinner = getDinner(catalog, session.dinnerId);
   const deferredStepIndex = useDeferredValue(stepIndex, Infinity);
+  const { isLargeText } = useLayoutClass();
+  // Until the step's timer has started, its button is the main action.
+  const isTimerUnstarted =
+    Boolean(dinner.steps[stepIndex]?.timerSec) && !findTimer(session.timers, stepIndex);
   const isLastStep = stepIndex === dinner.steps.length - 1;
 
   const showStep = (index: number): void => void dispatch(setStepIndex(index));
@@ -83,7 +88,7 @@ function CookingSteps({ session }: { session: CookSession }): ReactElement {
           />
         }
       />
-      <TimerPills hiddenStepIndex={stepIndex} className="px-5 pt-3" />
+      <TimerPills hiddenStepIndex={isLargeText ? undefined : stepIndex} className="px-5 pt-3" />
       <Pager pageIndex={stepIndex} onPageChange={showStep}>
         {dinner.steps.map((step, index) => (
           <View key={index} aria-hidden={index !== stepIndex} className="flex-1">
@@ -108,7 +113,9 @@ function CookingSteps({ session }: { session: CookSession }): ReactElement {
           <View className="flex-1">
             <Button
               label={isLastStep ? "Dinner’s ready" : "Next step"}
-              icon={isLastStep ? "check" : "arrow-right"}
+              {...(isTimerUnstarted
+                ? { variant: "secondary" }
+                : { icon: isLastStep ? "check" : "arrow-right" })}
               onPress={isLastStep ? finishDinner : () => showStep(stepIndex + 1)}
             />
           </View>

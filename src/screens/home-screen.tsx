@@ -11,34 +11,36 @@ import { Screen, ScreenBody } from "@/components/ui/screen";
 import { TextButton } from "@/components/ui/text-button";
 import { useLayoutClass } from "@/hooks/use-layout-class";
 import { useAppSelector } from "@/hooks/use-store";
-import { selectCookingSession } from "@/store/cooking/cooking-selectors";
+import { selectCookingSession, selectSessionDinner } from "@/store/cooking/cooking-selectors";
+import { selectPickedDinner } from "@/store/picking/picking-selectors";
 
 export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
-  const { isLargeText } = useLayoutClass();
+  const { isCompact } = useLayoutClass();
   const isCooking = useAppSelector((state) => selectCookingSession(state) !== null);
+  const dinner = useAppSelector(isCooking ? selectSessionDinner : selectPickedDinner);
   const startCheckIn = (): void => navigation.navigate("CheckIn");
 
   return (
     <Screen hasHero>
-      <ScreenBody hero={<HomeHero />} overlay={<UndoToast />}>
-        {isLargeText && !isCooking && <RepeatCheckInCard />}
+      <ScreenBody hero={<HomeHero dinner={dinner} />} overlay={<UndoToast />}>
+        {!dinner && isCompact && <RepeatCheckInCard />}
         <CookingCard />
         <PickedDinnerCard />
-        <KitchenSummary />
+        <KitchenSummary showsInvitation={!dinner} />
       </ScreenBody>
-      {isCooking ? (
-        <View className="px-5 pb-1 pt-1">
+      {dinner ? (
+        <View className="px-5 py-1">
           <Button
-            label="Carry on cooking"
+            label={isCooking ? "Carry on cooking" : "See tonight’s dinner"}
             icon="arrow-right"
-            onPress={() => navigation.navigate("Cooking")}
+            onPress={() => navigation.navigate(isCooking ? "Cooking" : "Pick")}
           />
           <TextButton label="Start check-in" onPress={startCheckIn} />
         </View>
       ) : (
         <View className="gap-3 px-5 pb-4 pt-1">
-          {!isLargeText && <RepeatCheckInCard />}
+          {!isCompact && <RepeatCheckInCard />}
           <Button label="Start check-in" icon="arrow-right" onPress={startCheckIn} />
         </View>
       )}

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { getDinner } from "@/catalog/lookup";
+import { getDinner, listChecklistIngredients } from "@/catalog/lookup";
 import { DINNER_PICTURES } from "@/catalog/pictures/dinner-pictures";
 import { EquipmentRow, IngredientRow } from "@/components/cooking/prep-rows";
 import { ServingsControl } from "@/components/cooking/servings-control";
@@ -64,7 +64,7 @@ export function PrepChecklistScreen({
         </RowCard>
         <Deferred>
           <RowCard>
-            {dinner.ingredients.map((entry) => (
+            {listChecklistIngredients(dinner).map((entry) => (
               <IngredientRow key={entry.ingredientId} entry={entry} servings={servings} />
             ))}
           </RowCard>

@@ -5,6 +5,7 @@ import { INGREDIENT_PICTURES } from "@/catalog/pictures/ingredient-pictures";
 import { Button } from "@/components/ui/button";
 import { RowList } from "@/components/ui/card";
 import { PictureTile } from "@/components/ui/picture";
+import { PillButton } from "@/components/ui/pill-button";
 import { MenuRow } from "@/components/ui/row";
 import { Sheet } from "@/components/ui/sheet";
 import { TextButton } from "@/components/ui/text-button";
@@ -20,7 +21,7 @@ import type { AppThunk } from "@/store/types";
 export function RejectionSheet({ navigation }: RootScreenProps<"Rejection">): ReactElement | null {
   const store = useAppStore();
   const { catalog } = useServices();
-  const { isLargeText } = useLayoutClass();
+  const { isNarrow, isLargeText } = useLayoutClass();
   // The dinner is read once, so that the sheet does not show the next pick while it closes.
   const [dinner] = useState(() => selectPickedDinner(store.getState()));
   const [isChoosingIngredient, setIsChoosingIngredient] = useState(false);
@@ -91,12 +92,15 @@ export function RejectionSheet({ navigation }: RootScreenProps<"Rejection">): Re
             <MenuRow
               leading="basket-off-outline"
               title="Missing something"
-              subtitle={isKitchenEmpty ? "Try another dinner" : "Only what you have in"}
+              subtitle={isKitchenEmpty ? "Try another dinner" : "Use only what I have"}
               trailing={null}
               onPress={() => submitRejection(rejectPick("missing"))}
             />
           </View>
-          <TextButton label="Say what" isSmall onPress={() => setIsChoosingIngredient(true)} />
+          <PillButton
+            label={isNarrow && !isLargeText ? "Which?" : "Which item?"}
+            onPress={() => setIsChoosingIngredient(true)}
+          />
         </View>
         <MenuRow
           leading="emoticon-neutral-outline"

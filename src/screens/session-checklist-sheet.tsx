@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { getDinner } from "@/catalog/lookup";
+import { getDinner, listChecklistIngredients } from "@/catalog/lookup";
 import { EquipmentRow, IngredientRow } from "@/components/cooking/prep-rows";
 import { ServingsControl } from "@/components/cooking/servings-control";
 import { Button } from "@/components/ui/button";
@@ -36,7 +36,7 @@ export function SessionChecklistSheet({
         {dinner.equipment.map(({ id }) => (
           <EquipmentRow key={id} equipmentId={id} />
         ))}
-        {dinner.ingredients.map((entry) => (
+        {listChecklistIngredients(dinner).map((entry) => (
           <IngredientRow key={entry.ingredientId} entry={entry} servings={session.servings} />
         ))}
       </RowList>

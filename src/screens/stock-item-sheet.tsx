@@ -11,14 +11,15 @@ import { Picture } from "@/components/ui/picture";
 import { ButtonRow } from "@/components/ui/screen";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
-import { calculateCookBy } from "@/domain/stock/cook-by";
+import { calculateCookBy, isOverdue } from "@/domain/stock/cook-by";
 import { useLayoutClass } from "@/hooks/use-layout-class";
 import { useStateOrGoBack } from "@/hooks/use-state-or-go-back";
 import { useServices } from "@/hooks/use-services";
-import { useAppDispatch } from "@/hooks/use-store";
+import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
 import type { RootScreenProps } from "@/navigation/routes";
+import { selectToday } from "@/store/selectors";
 import { selectStockItem } from "@/store/stock/stock-selectors";
-import { removeStockItem } from "@/store/stock/stock-thunks";
+import { addStockItems, removeStockItem } from "@/store/stock/stock-thunks";
 
 export function StockItemSheet({
   route,
@@ -27,11 +28,18 @@ export function StockItemSheet({
   const dispatch = useAppDispatch();
   const { catalog } = useServices();
   const { isCompact } = useLayoutClass();
+  const today = useAppSelector(selectToday);
   const item = useStateOrGoBack((state) => selectStockItem(state, route.params));
   if (!item) return null;
 
   const ingredient = getIngredient(catalog, item.ingredientId);
-  const hasCookBy = calculateCookBy(item, ingredient) !== null;
+  const cookBy = calculateCookBy(item, ingredient);
+  const hasCookBy = cookBy !== null;
+  const isItemOverdue = isOverdue(cookBy, today);
+  const replacePack = (): void => {
+    dispatch(addStockItems([item], `New pack of ${ingredient.pluralName} added`));
+    navigation.goBack();
+  };
   return (
     <Sheet
       title={ingredient.name}
@@ -46,11 +54,15 @@ export function StockItemSheet({
           <Button
             label="Remove"
             variant="secondary"
-            icon="trash-can-outline"
+            icon={isItemOverdue ? undefined : "trash-can-outline"}
             grow={1}
             onPress={() => dispatch(removeStockItem(item))}
           />
-          <Button label="Done" grow={6} onPress={() => navigation.goBack()} />
+          {isItemOverdue ? (
+            <Button label="I bought a new pack" grow={6} onPress={replacePack} />
+          ) : (
+            <Button label="Done" grow={6} onPress={() => navigation.goBack()} />
+          )}
         </ButtonRow>
       }
     >
@@ -58,8 +70,8 @@ export function StockItemSheet({
         <CookByPanel item={item} ingredient={ingredient} />
       </View>
       <RowList>
-        <StockDateRow item={item} field="addedOn" />
-        {hasCookBy && <StockDateRow item={item} field="packDate" />}
+        <StockDateRow item={item} field="addedOn" hasShortcuts={!isItemOverdue} />
+        {hasCookBy && <StockDateRow item={item} field="packDate" hasShortcuts />}
         {ingredient.isFreezable && <MoveRow item={item} ingredient={ingredient} />}
       </RowList>
       {hasCookBy && (

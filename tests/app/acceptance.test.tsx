@@ -40,7 +40,7 @@ describe("acceptance check 1: an empty kitchen gives a pick that fits energy", (
   });
 
   it("lists the required ingredients", () => {
-    expect(screen.getByText("You’ll need, for 2")).toBeOnTheScreen();
+    expect(screen.getByText("You’ll need")).toBeOnTheScreen();
     expect(screen.getByText("200 g of pasta")).toBeOnTheScreen();
     expect(screen.getByText("4 tbsp of pesto")).toBeOnTheScreen();
   });
@@ -126,9 +126,9 @@ it("acceptance check 6: servings scale the checklist", async () => {
     "1 slice of ham",
     "1 egg",
     "1 tortilla",
+    "1 tsp of oil",
     "30 g of cheese",
     "1 handful of spinach",
-    "1 tsp of oil",
   ]);
 
   await press("4 people", "radio");
@@ -137,9 +137,9 @@ it("acceptance check 6: servings scale the checklist", async () => {
     "4 slices of ham",
     "4 eggs",
     "4 tortillas",
+    "4 tsp of oil",
     "120 g of cheese",
     "4 handfuls of spinach",
-    "4 tsp of oil",
   ]);
 });
 

@@ -245,7 +245,7 @@ describe("the Reject sheet", () => {
     });
     await openPick();
 
-    await pressAll("Not this", "Say what", "Pesto");
+    await pressAll("Not this", "Which item?", "Pesto");
 
     expect(readStoredDocument(services).stock).toEqual(createCupboardItems("pasta"));
   });
@@ -257,7 +257,7 @@ describe("the Reject sheet", () => {
     });
     await openPick();
 
-    await pressAll("Not this", "Say what", "Pesto", "Undo");
+    await pressAll("Not this", "Which item?", "Pesto", "Undo");
 
     expect(readStoredDocument(services).stock).toEqual(PESTO_PASTA_STOCK);
   });

@@ -70,8 +70,17 @@ function AnswerCard({ text, isSelected, onSelect }: AnswerCardProps): ReactEleme
       onSelect={onSelect}
     >
       {!isLargeText && (
-        <View className={twJoin("rounded-tile", isSelected ? "bg-accentSoft" : "bg-surfaceMuted")}>
-          <Picture source={ILLUSTRATIONS[text.illustration]} size={isCompact ? 42 : 52} />
+        <View
+          className={twJoin(
+            "items-center justify-center rounded-tile",
+            isCompact ? "size-11" : "size-13",
+            isSelected ? "bg-accentSoft" : "bg-surfaceMuted",
+          )}
+        >
+          <Picture
+            source={ILLUSTRATIONS[text.flameSize ? "flame" : text.illustration]}
+            size={text.flameSize}
+          />
         </View>
       )}
       <View className="flex-1">

@@ -6,6 +6,8 @@ export interface AnswerText {
   description: string;
   summary: string;
   illustration: IllustrationName;
+  /** Shows a flame of this size as the thumbnail, where the illustrations differ too little. */
+  flameSize?: number;
 }
 
 type Questions = { [C in Constraint]: { title: string; answers: Record<Answers[C], AnswerText> } };
@@ -21,18 +23,21 @@ export const QUESTIONS: Questions = {
         description: "Up to 10 minutes on your feet",
         summary: "Empty",
         illustration: "energy-empty",
+        flameSize: 18,
       },
       low: {
         label: "Low",
         description: "Up to 15 minutes on your feet",
         summary: "Low",
         illustration: "energy-low",
+        flameSize: 28,
       },
       okay: {
         label: "Okay",
         description: "Up to 25 minutes on your feet",
         summary: "Okay",
         illustration: "energy-okay",
+        flameSize: 38,
       },
     },
   },
@@ -98,8 +103,8 @@ export const QUESTIONS: Questions = {
         illustration: "shops-none",
       },
       few: {
-        label: "Could grab a couple of things",
-        description: "Two items at most",
+        label: "A couple of things",
+        description: "I could pop out for two items",
         summary: "Small shop",
         illustration: "shops-few",
       },

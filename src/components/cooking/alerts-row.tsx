@@ -38,21 +38,24 @@ export function AlertsRow({ color }: { color: ColorName }): ReactElement {
 
 function PermissionDeniedBanner(): ReactElement {
   const { notifications } = useServices();
-  const { isNarrow } = useLayoutClass();
+  const { isLargeText } = useLayoutClass();
   return (
     <Touchable
       accessibilityHint="Opens your phone’s settings"
       onPress={notifications.openSystemSettings}
-      className="min-h-12 flex-row items-center gap-2.5 rounded-button bg-warningSoft px-3 py-1.5"
+      className="min-h-12 flex-row items-center gap-2.5 rounded-button bg-warningSoft px-4 py-2"
     >
-      {!isNarrow && <Icon name="bell-off-outline" color="warning" size={22} />}
       <View className="flex-1">
         <Text variant="smallLabel" color="warning">
           Notifications are off
         </Text>
-        <Text variant="caption">Timers still run, and chime while you’re here.</Text>
+        <Text variant="small">Timers still run. Keep Lowflame open to hear them.</Text>
       </View>
-      <Icon name="cog-outline" color="warning" size={22} />
+      {!isLargeText && (
+        <Text variant="strong" color="warning">
+          Turn on
+        </Text>
+      )}
     </Touchable>
   );
 }

@@ -21,7 +21,8 @@ import { Touchable } from "../ui/touchable";
 
 const MAX_DUE_ITEM_COUNT = 3;
 
-export function KitchenSummary(): ReactElement {
+/** Lists the food that needs attention. Without any, `showsInvitation` links to the Kitchen. */
+export function KitchenSummary({ showsInvitation }: { showsInvitation: boolean }): ReactElement {
   const navigation = useNavigation();
   const today = useAppSelector(selectToday);
   const datedItems = useAppSelector(selectDatedItems);
@@ -30,23 +31,10 @@ export function KitchenSummary(): ReactElement {
   const hiddenCount = dueItems.length - MAX_DUE_ITEM_COUNT;
   const openKitchen = (): void => navigation.navigate("Tabs", { screen: "Kitchen" });
 
-  if (dueItems.length + overdueItems.length === 0) return <KitchenCard onPress={openKitchen} />;
+  if (showsInvitation && dueItems.length + overdueItems.length === 0)
+    return <KitchenCard onPress={openKitchen} />;
   return (
     <>
-      {dueItems.length > 0 && (
-        <Section
-          title="Use soon"
-          action={
-            hiddenCount > 0 && <TextButton label={`${hiddenCount} more`} onPress={openKitchen} />
-          }
-        >
-          <View className="flex-row flex-wrap gap-2.5">
-            {dueItems.slice(0, MAX_DUE_ITEM_COUNT).map((datedItem) => (
-              <DueItemCard key={datedItem.item.id} datedItem={datedItem} />
-            ))}
-          </View>
-        </Section>
-      )}
       {overdueItems.length > 0 && (
         <Section title="Check before use">
           <RowCard>
@@ -60,6 +48,20 @@ export function KitchenSummary(): ReactElement {
               />
             ))}
           </RowCard>
+        </Section>
+      )}
+      {dueItems.length > 0 && (
+        <Section
+          title="Use soon"
+          action={
+            hiddenCount > 0 && <TextButton label={`${hiddenCount} more`} onPress={openKitchen} />
+          }
+        >
+          <View className="flex-row flex-wrap gap-2.5">
+            {dueItems.slice(0, MAX_DUE_ITEM_COUNT).map((datedItem) => (
+              <DueItemCard key={datedItem.item.id} datedItem={datedItem} />
+            ))}
+          </View>
         </Section>
       )}
     </>

@@ -3,21 +3,20 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useLayoutClass } from "@/hooks/use-layout-class";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
-import { selectLastCheckIn, selectPickedDinner } from "@/store/picking/picking-selectors";
+import { selectLastCheckIn } from "@/store/picking/picking-selectors";
 import { repeatLastCheckIn } from "@/store/picking/picking-thunks";
 import { summarizeAnswers } from "../check-in/questions";
 import { Icon } from "../ui/icon";
 import { Text } from "../ui/text";
 import { Touchable } from "../ui/touchable";
 
-/** Hidden while a dinner is picked, because that dinner is already one tap away. */
 export function RepeatCheckInCard(): ReactElement | null {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { isNarrow } = useLayoutClass();
   const summary = useAppSelector((state) => {
     const checkIn = selectLastCheckIn(state);
-    return checkIn && !selectPickedDinner(state) ? summarizeAnswers(checkIn) : null;
+    return checkIn && summarizeAnswers(checkIn);
   });
   if (!summary) return null;
 

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import type { Ingredient } from "@/catalog/types";
@@ -8,9 +7,8 @@ import type { StockItem } from "@/domain/stock/stock-item";
 import { capitalizeFirst, formatCount } from "@/domain/text";
 import { addDays, type CalendarDate } from "@/domain/time";
 import { useLayoutClass } from "@/hooks/use-layout-class";
-import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
+import { useAppSelector } from "@/hooks/use-store";
 import { selectToday } from "@/store/selectors";
-import { addStockItems } from "@/store/stock/stock-thunks";
 import { Notice } from "../ui/notice";
 import { Panel } from "../ui/panel";
 import { Text } from "../ui/text";
@@ -32,8 +30,6 @@ export function CookByPanel({
   item: StockItem;
   ingredient: Ingredient;
 }): ReactElement {
-  const navigation = useNavigation();
-  const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
   const { isLargeText } = useLayoutClass();
   const cookBy = calculateCookBy(item, ingredient);
@@ -59,17 +55,12 @@ export function CookByPanel({
 
   const status = getCookByStatus(cookBy, today);
   if (status === "overdue") {
-    const replacePack = (): void => {
-      dispatch(addStockItems([item], `New pack of ${ingredient.pluralName} added`));
-      navigation.goBack();
-    };
     return (
       <Notice
         tone="warning"
         icon="alert-circle-outline"
         title="Check before use"
         message={`Its cook-by day was ${formatLongDate(cookBy, today)}, so we won’t pick dinners that need it. ${OVERDUE_ADVICE}`}
-        actions={[{ label: "I bought a new pack", onPress: replacePack }]}
       />
     );
   }

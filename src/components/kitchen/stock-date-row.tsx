@@ -16,9 +16,8 @@ import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
 import { selectToday } from "@/store/selectors";
 import { clearPackDate, setStockDate } from "@/store/stock/stock-thunks";
 import { Notice } from "../ui/notice";
+import { PillButton } from "../ui/pill-button";
 import { MenuRow } from "../ui/row";
-import { Text } from "../ui/text";
-import { Touchable } from "../ui/touchable";
 
 const ERROR_MESSAGES: Record<StockDateError, string> = {
   malformed: "That isn’t a date we recognise",
@@ -32,13 +31,13 @@ function getRowTitle(item: StockItem, field: StockDateField): string {
   return item.isThawed ? "Out of the freezer" : "Bought or opened";
 }
 
-export function StockDateRow({
-  item,
-  field,
-}: {
+interface StockDateRowProps {
   item: StockItem;
   field: StockDateField;
-}): ReactElement {
+  hasShortcuts: boolean;
+}
+
+export function StockDateRow({ item, field, hasShortcuts }: StockDateRowProps): ReactElement {
   const dispatch = useAppDispatch();
   const { DatePicker } = useServices();
   const today = useAppSelector(selectToday);
@@ -85,30 +84,18 @@ export function StockDateRow({
           />
         </View>
       )}
-      {date && (
+      {date && hasShortcuts && (
         <View className="-mt-2.5 flex-row flex-wrap gap-x-2 pb-1 pl-14">
           {field === "addedOn" ? (
             <>
-              <ShortcutButton label="Today" onPress={() => submitDate(today)} />
-              <ShortcutButton label="Yesterday" onPress={() => submitDate(addDays(today, -1))} />
+              <PillButton label="Today" onPress={() => submitDate(today)} />
+              <PillButton label="Yesterday" onPress={() => submitDate(addDays(today, -1))} />
             </>
           ) : (
-            <ShortcutButton label="Clear pack date" onPress={clearDate} />
+            <PillButton label="Clear pack date" onPress={clearDate} />
           )}
         </View>
       )}
     </View>
-  );
-}
-
-function ShortcutButton({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
-  return (
-    <Touchable onPress={onPress} className="min-h-12 max-w-full justify-center">
-      <View className="rounded-full bg-surfaceMuted px-4 py-1.5">
-        <Text variant="smallLabel" color="accentText">
-          {label}
-        </Text>
-      </View>
-    </Touchable>
   );
 }

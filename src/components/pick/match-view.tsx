@@ -26,8 +26,8 @@ import { StatsCard } from "./stats-card";
 
 const SHOP_LABELS: Record<Dinner["needsShop"], string> = {
   none: "Cupboard dinner",
-  few: "A fresh thing or two",
-  full: "A few fresh things",
+  few: "Small shop",
+  full: "Bigger shop",
 };
 
 export function MatchView({ candidate }: { candidate: Candidate }): ReactElement {
@@ -54,6 +54,7 @@ export function MatchView({ candidate }: { candidate: Candidate }): ReactElement
         hero={
           <DishHero
             picture={DINNER_PICTURES[dinner.id]}
+            isShort={candidate.missingCount > 0}
             description={`Picture of ${dinner.title}`}
             trailing={
               <RoundButton
@@ -93,7 +94,7 @@ export function MatchView({ candidate }: { candidate: Candidate }): ReactElement
 }
 
 function DinnerDetails({
-  candidate: { dinner, requirements },
+  candidate: { dinner, requirements, missingCount },
 }: {
   candidate: Candidate;
 }): ReactElement {
@@ -103,7 +104,7 @@ function DinnerDetails({
   const details = [
     `Ready at ${readyAt}${needsThawing ? " plus thawing" : ""}`,
     capitalizeFirst(formatList(dinner.appliances)) || "No hob or oven",
-    isKitchenEmpty && SHOP_LABELS[dinner.needsShop],
+    isKitchenEmpty ? SHOP_LABELS[dinner.needsShop] : missingCount > 0 && `${missingCount} missing`,
   ];
   return (
     <Text variant="small" color="textSecondary">

@@ -120,9 +120,12 @@ function MissingList({ dinnerTitle, servings, lines }: MissingListProps): ReactE
   return (
     <Panel tone="warning" className="rounded-card px-4 pb-2">
       <View className="-mr-3 flex-row items-center">
-        <Text role="heading" variant="strong" color="warning" className="flex-1">
-          {`${isKitchenEmpty ? "You’ll need" : "Missing"}, for ${servings}`}
-        </Text>
+        <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+          <Text role="heading" variant="strong" color="warning">
+            {isKitchenEmpty ? "You’ll need" : "Missing"}
+          </Text>
+          <Text variant="small" color="textSecondary">{`Serves ${servings}`}</Text>
+        </View>
         <Touchable
           aria-label="Share this list"
           onPress={shareList}

@@ -30,6 +30,7 @@ export function PaywallView(): ReactElement {
   const plans = plansResult && "value" in plansResult ? plansResult.value : [];
   const plansFailure = plansResult && "failure" in plansResult ? plansResult.failure : null;
   const selectedPlan = plans.find(({ id }) => id === selectedId) ?? plans[0];
+  const isPending = outcome === "pending";
   const shownOutcome = outcome ?? plansFailure;
   useAnnouncement(shownOutcome && OUTCOME_NOTICES[shownOutcome].title);
 
@@ -52,14 +53,11 @@ export function PaywallView(): ReactElement {
   return (
     <>
       <ScreenBody hero={<PremiumHero />} className="pb-2">
-        {outcome && !isCompact ? (
-          <Notice {...OUTCOME_NOTICES[outcome]} />
-        ) : (
-          <PremiumHeading
-            title={`${dinners.filter(({ premium }) => premium).length} more dinners`}
-            subtitle={`Premium gives you all ${dinners.length}${Platform.OS === "ios" ? ", to share with family" : ""}.`}
-          />
-        )}
+        <PremiumHeading
+          title={`${dinners.filter(({ premium }) => premium).length} more dinners`}
+          subtitle={`Premium gives you all ${dinners.length}${Platform.OS === "ios" ? ", to share with family" : ""}.`}
+        />
+        {outcome && !isCompact && <Notice {...OUTCOME_NOTICES[outcome]} />}
         {plansResult === null && <LoadingCard />}
         {plansFailure && <FailureCard failure={plansFailure} />}
         {selectedPlan && (
@@ -75,8 +73,9 @@ export function PaywallView(): ReactElement {
             <Notice {...OUTCOME_NOTICES[outcome]} {...(isLargeText && { message: undefined })} />
           </View>
         )}
-        {!isLargeText && terms}
-        {selectedPlan && (
+        {!isLargeText && !isPending && terms}
+        {isPending && <Button label="Done" onPress={() => navigation.goBack()} />}
+        {selectedPlan && !isPending && (
           <Button
             label={
               activeRequest === "purchase"

@@ -8,7 +8,7 @@ import { Text } from "./text";
 
 interface TitleHeroProps {
   title: string;
-  subtitle: string;
+  subtitle?: string;
   picture: ImageRequireSource | undefined;
 }
 
@@ -21,7 +21,7 @@ export function TitleHero({
 }: PropsWithChildren<TitleHeroProps>): ReactElement {
   const { isCompact, isLargeText } = useLayoutClass();
   return (
-    <Hero minHeight={isCompact ? 150 : 190}>
+    <Hero minHeight={isCompact ? 150 : 240}>
       <View className="grow flex-row">
         <View className="shrink justify-between pb-6">
           <View>{children}</View>
@@ -29,18 +29,13 @@ export function TitleHero({
             <Text role="heading" variant={isCompact ? "title" : "display"}>
               {title}
             </Text>
-            {!(isCompact && children) && <Text>{subtitle}</Text>}
+            {subtitle !== undefined && <Text>{subtitle}</Text>}
           </View>
         </View>
         {!isLargeText && (
           <View className="mb-2 ml-4 flex-1 justify-center">
-            <View className="max-h-[360px] grow">
-              <View
-                className={twJoin(
-                  "absolute aspect-square h-full",
-                  isCompact ? "-right-4" : "left-0",
-                )}
-              >
+            <View className={twJoin("grow", isCompact ? "max-h-[220px]" : "max-h-[360px]")}>
+              <View className="absolute left-0 aspect-square h-full">
                 <Picture source={picture} />
               </View>
             </View>

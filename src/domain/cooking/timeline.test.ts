@@ -1,7 +1,7 @@
 import { CATALOG } from "@/catalog/catalog";
 import { getDinner } from "@/catalog/lookup";
 import { MINUTE_MS } from "../time";
-import { buildTimeline, estimateReadyAt } from "./timeline";
+import { buildTimeline, estimateReadyAt, getEffectiveMode } from "./timeline";
 import { createTimer } from "./timer";
 
 it.each(["feet", "sit"])("gives every dinner as many '%s' minutes as it states", (expectedMode) => {
@@ -18,6 +18,16 @@ it.each(["feet", "sit"])("gives every dinner as many '%s' minutes as it states",
     ),
   );
 });
+
+it.each([
+  ["tomato-basil-pasta", 1, "feet"],
+  ["pesto-pea-pasta", 2, "sit"],
+])(
+  "gives the timer step of %s at index %i the effective mode '%s'",
+  (dinnerId, stepIndex, expectedMode) => {
+    expect(getEffectiveMode(getDinner(CATALOG, dinnerId).steps, stepIndex)).toBe(expectedMode);
+  },
+);
 
 describe("estimateReadyAt", () => {
   // Step index 1 is a 10-minute timer, 2 and 3 run during it, and the last two take 3 minutes.

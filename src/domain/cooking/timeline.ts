@@ -19,20 +19,29 @@ export function buildTimeline(steps: Step[]): TimelineSegment[] {
 
   steps.forEach((step, stepIndex) => {
     if (step.isConcurrent) return;
-    const concurrentFeetMin = listConcurrentSteps(steps, stepIndex)
-      .filter(({ mode }) => mode === "feet")
-      .reduce((total, { durationMin }) => total + durationMin, 0);
+    const concurrentFeetMin = sumConcurrentFeetMin(steps, stepIndex);
     appendSegment("feet", concurrentFeetMin);
     appendSegment(step.mode, step.durationMin - concurrentFeetMin);
   });
   return segments;
 }
 
-/** Returns the steps that run during the timer of the step at `stepIndex`. */
-function listConcurrentSteps(steps: Step[], stepIndex: number): Step[] {
+/** Returns the step's mode, or `feet` when concurrent standing steps fill most of its duration. */
+export function getEffectiveMode(steps: Step[], stepIndex: number): StepMode {
+  const step = steps[stepIndex];
+  if (step?.mode !== "sit") return "feet";
+  if (step.isConcurrent) return "sit";
+  return sumConcurrentFeetMin(steps, stepIndex) > step.durationMin / 2 ? "feet" : "sit";
+}
+
+/** Returns the standing minutes of the steps that run during the timer of the step at `stepIndex`. */
+function sumConcurrentFeetMin(steps: Step[], stepIndex: number): number {
   const followingSteps = steps.slice(stepIndex + 1);
   const endIndex = followingSteps.findIndex(({ isConcurrent }) => !isConcurrent);
-  return endIndex === -1 ? followingSteps : followingSteps.slice(0, endIndex);
+  return followingSteps
+    .slice(0, endIndex === -1 ? undefined : endIndex)
+    .filter(({ mode }) => mode === "feet")
+    .reduce((total, { durationMin }) => total + durationMin, 0);
 }
 
 /** Estimates when dinner is ready, counting from the current step or an earlier unfinished timer. */

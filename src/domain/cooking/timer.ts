@@ -61,6 +61,10 @@ export function isRinging(timer: StepTimer): boolean {
   return timer.status === "finished" && timer.alarm === "ringing";
 }
 
+export function isAwaitingDismissal(timer: StepTimer): boolean {
+  return timer.status === "finished" && timer.alarm !== "dismissed";
+}
+
 export function isDismissed(timer: StepTimer): boolean {
   return timer.status === "finished" && timer.alarm === "dismissed";
 }

@@ -10,6 +10,7 @@ export type PickReason =
 
 const MAX_REASON_COUNT = 3;
 const MAX_LITTLE_WASH_COUNT = 2;
+const MIN_NOTABLE_SITTING_MIN = 3;
 
 /** Returns one to three true statements about `candidate`, most important first. */
 export function buildPickReasons(candidate: Candidate): PickReason[] {
@@ -18,7 +19,8 @@ export function buildPickReasons(candidate: Candidate): PickReason[] {
   const reasons: PickReason[] = [];
   if (candidate.earliestDue) reasons.push({ type: "cookBy", ...candidate.earliestDue });
   if (candidate.missingCount === 0) reasons.push({ type: "allInStock" });
-  if (sittingMin > 0) reasons.push({ type: "timeSplit", onFeetMin, sittingMin });
+  if (sittingMin >= MIN_NOTABLE_SITTING_MIN)
+    reasons.push({ type: "timeSplit", onFeetMin, sittingMin });
   if (washCount <= MAX_LITTLE_WASH_COUNT) reasons.push({ type: "littleWashing", washCount });
   if (reasons.length === 0) reasons.push({ type: "readyTime", readyInMin });
   return reasons.slice(0, MAX_REASON_COUNT);

@@ -1,18 +1,15 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { twJoin } from "tailwind-merge";
-import { findTimer } from "@/domain/cooking/session";
 import {
   dismissTimer,
   extendTimer,
-  isDismissed,
+  isAwaitingDismissal,
   pauseTimer,
   resumeTimer,
   type StepTimer,
 } from "@/domain/cooking/timer";
 import { useLayoutClass } from "@/hooks/use-layout-class";
-import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
-import { selectTimers } from "@/store/cooking/cooking-selectors";
+import { useAppDispatch } from "@/hooks/use-store";
 import { cancelTimer } from "@/store/cooking/cooking-slice";
 import { startTimer, updateTimer } from "@/store/cooking/cooking-thunks";
 import type { ColorName } from "@/theme";
@@ -20,31 +17,6 @@ import { Icon, type IconName } from "../ui/icon";
 import { Text } from "../ui/text";
 import { useTheme } from "../ui/theme-provider";
 import { Touchable } from "../ui/touchable";
-import { TimerDial } from "./timer-dial";
-
-interface StepTimerViewProps {
-  stepIndex: number;
-  label: string;
-  timerSec: number;
-  color: ColorName;
-}
-
-export function StepTimerView({
-  stepIndex,
-  label,
-  timerSec,
-  color,
-}: StepTimerViewProps): ReactElement {
-  const timer = useAppSelector((state) => findTimer(selectTimers(state), stepIndex));
-  return (
-    <>
-      <TimerDial timer={timer} label={label} timerSec={timerSec} color={color} />
-      <View className="flex-row flex-wrap gap-2">
-        <TimerControls stepIndex={stepIndex} timer={timer} color={color} />
-      </View>
-    </>
-  );
-}
 
 interface TimerControlsProps {
   stepIndex: number;
@@ -52,7 +24,7 @@ interface TimerControlsProps {
   color: ColorName;
 }
 
-function TimerControls({ stepIndex, timer, color }: TimerControlsProps): ReactElement {
+export function TimerControls({ stepIndex, timer, color }: TimerControlsProps): ReactElement {
   const dispatch = useAppDispatch();
   const createHandler = (transition: Parameters<typeof updateTimer>[1]) => (): void =>
     dispatch(updateTimer(stepIndex, transition));
@@ -69,7 +41,7 @@ function TimerControls({ stepIndex, timer, color }: TimerControlsProps): ReactEl
   }
   return (
     <>
-      {!(timer.status === "finished" && !isDismissed(timer)) && (
+      {!isAwaitingDismissal(timer) && (
         <TimerButton
           label={timer.status === "finished" ? "Reset" : "Cancel"}
           color={color}
@@ -87,7 +59,7 @@ function TimerControls({ stepIndex, timer, color }: TimerControlsProps): ReactEl
           onPress={createHandler(resumeTimer)}
         />
       )}
-      {timer.status === "finished" && !isDismissed(timer) && (
+      {isAwaitingDismissal(timer) && (
         <TimerButton
           label="Dismiss"
           icon="bell-off"
