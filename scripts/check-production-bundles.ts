@@ -1,4 +1,4 @@
-/** Exports the production app for iOS and Android, and fails if a bundle contains dev or test code. */
+/** Exports the production app for iOS and Android, and fails if a bundle has dev code or no styles. */
 import { readFileSync } from "node:fs";
 import path from "node:path";
 import { exportProduction } from "./export-production";
@@ -23,6 +23,9 @@ for (const platform of PLATFORMS) {
   const { sources } = readJson<{ sources: string[] }>(`${bundle}.map`);
   if (!sources.includes("/src/app.tsx")) {
     throw new Error(`The ${platform} source map does not list /src/app.tsx`);
+  }
+  if (!readFileSync(path.join(OUTPUT_DIRECTORY, bundle), "utf8").includes("--color-surface")) {
+    throw new Error(`The ${platform} bundle lacks NativeWind's compiled rules`);
   }
   const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source));
   if (forbiddenSources.length > 0) {
