@@ -1,10 +1,12 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { twJoin } from "tailwind-merge";
 import { getIngredient } from "@/catalog/lookup";
 import { INGREDIENT_PICTURES } from "@/catalog/pictures/ingredient-pictures";
 import type { DinnerIngredient } from "@/catalog/types";
 import { scaleQuantity } from "@/domain/cooking/quantity";
 import { joinLabels } from "@/domain/text";
+import { useLayoutClass } from "@/hooks/use-layout-class";
 import { useServices } from "@/hooks/use-services";
 import { Card } from "../ui/card";
 import { Picture } from "../ui/picture";
@@ -16,6 +18,7 @@ interface StepIngredientCardProps {
 }
 
 export function StepIngredientCard({ entry, servings }: StepIngredientCardProps): ReactElement {
+  const { isLargeText } = useLayoutClass();
   const ingredient = getIngredient(useServices().catalog, entry.ingredientId);
   const { amount, noun, phrase } = scaleQuantity(entry, ingredient, servings);
   const caption = amount ? noun : (entry.note ?? "to taste");
@@ -23,7 +26,10 @@ export function StepIngredientCard({ entry, servings }: StepIngredientCardProps)
     <Card
       accessible
       aria-label={joinLabels(phrase, entry.optional && "optional")}
-      className="min-w-[45%] max-w-full grow flex-row items-center gap-2.5 px-3 py-2.5"
+      className={twJoin(
+        "grow flex-row items-center gap-2.5 px-3 py-2.5",
+        isLargeText ? "w-full" : "w-[45%]",
+      )}
     >
       <Picture source={INGREDIENT_PICTURES[ingredient.id]} size={36} />
       <View className="shrink">

@@ -44,7 +44,7 @@ export function NoMatchView({
       <ScreenBody
         hero={<DishHero picture={ILLUSTRATIONS["empty-bowl"]} />}
         overlay={<UndoToast />}
-        className="pb-0"
+        className="grow justify-evenly pb-0"
       >
         <View className="gap-1.5 py-3">
           <Text role="heading" variant="title" className="text-center">
