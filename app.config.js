@@ -6,10 +6,12 @@ const { THEMES } = require("./src/theme.ts");
 const APPLICATION_ID = "app.lowflame";
 
 /** Only a development build uses the network, to load its bundle. */
-const BLOCKED_NETWORK_PERMISSIONS =
-  process.env.APP_VARIANT === "development"
-    ? []
-    : ["android.permission.INTERNET", "android.permission.ACCESS_NETWORK_STATE"];
+const USES_NETWORK = process.env.APP_VARIANT === "development";
+const ANDROID_NETWORK_PERMISSIONS = [
+  "android.permission.INTERNET",
+  "android.permission.ACCESS_NETWORK_STATE",
+];
+const IOS_NETWORK_KEYS = ["NSLocalNetworkUsageDescription", "NSBonjourServices"];
 
 /** Expo resolves asset paths against `projectRoot`, which is dev/ for the development entry. */
 module.exports = ({ projectRoot }) => {
@@ -40,7 +42,7 @@ module.exports = ({ projectRoot }) => {
       },
       permissions: ["android.permission.SCHEDULE_EXACT_ALARM", "android.permission.VIBRATE"],
       blockedPermissions: [
-        ...BLOCKED_NETWORK_PERMISSIONS,
+        ...(USES_NETWORK ? [] : ANDROID_NETWORK_PERMISSIONS),
         "android.permission.SYSTEM_ALERT_WINDOW",
         "android.permission.READ_EXTERNAL_STORAGE",
         "android.permission.WRITE_EXTERNAL_STORAGE",
@@ -48,7 +50,14 @@ module.exports = ({ projectRoot }) => {
     },
     plugins: [
       // A plugin that is listed earlier edits the native files later.
-      require.resolve("./plugins/remove-push-entitlement"),
+      [
+        require.resolve("./plugins/remove-unused-ios-keys"),
+        {
+          // Local notifications do not need the push entitlement that expo-notifications adds.
+          entitlementKeys: ["aps-environment"],
+          infoPlistKeys: USES_NETWORK ? [] : IOS_NETWORK_KEYS,
+        },
+      ],
       [
         "expo-splash-screen",
         {

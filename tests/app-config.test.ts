@@ -32,11 +32,10 @@ describe("the introspected production config", () => {
     ]);
   });
 
-  // expo-dev-client adds the local network key, and a build phase strips it from release builds.
-  it("declares no iOS background mode, and no usage description but the dev client's", () => {
+  it("declares no iOS usage description or background mode", () => {
     expect(
       Object.keys(ios.infoPlist).filter((key) => /UsageDescription|UIBackgroundModes/.test(key)),
-    ).toEqual(["NSLocalNetworkUsageDescription"]);
+    ).toEqual([]);
   });
 
   it("declares only the time-sensitive notification entitlement", () => {

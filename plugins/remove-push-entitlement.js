@@ -1,9 +1,0 @@
-const { withEntitlementsPlist } = require("expo/config-plugins");
-
-/** expo-notifications adds the push entitlement, which local notifications do not need. */
-module.exports = function removePushEntitlement(config) {
-  return withEntitlementsPlist(config, (modConfig) => {
-    delete modConfig.modResults["aps-environment"];
-    return modConfig;
-  });
-};
