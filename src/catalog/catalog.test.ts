@@ -4,6 +4,7 @@ import { join } from "node:path";
 import { CATALOG } from "./catalog";
 import equipmentEntries from "./equipment.json";
 import ingredientEntries from "./ingredients.json";
+import { getRequiredIngredients } from "./lookup";
 import { STORAGE_LOCATIONS, type Dinner } from "./types";
 
 const TRACKED_IDS = ["chicken", "salmon", "sausages", "bacon", "ham"];
@@ -19,10 +20,7 @@ function getIds(entries: { id: string }[]): string[] {
 }
 
 function getRequiredIds(dinner: Dinner): string[] {
-  return dinner.ingredients
-    .filter((entry) => !entry.optional)
-    .map((entry) => entry.ingredientId)
-    .filter((id) => !CATALOG.ingredientsById.get(id)!.isAssumed);
+  return getRequiredIngredients(CATALOG, dinner).map((entry) => entry.ingredientId);
 }
 
 function filterByRequiredId(dinners: Dinner[], ingredientId: string): Dinner[] {

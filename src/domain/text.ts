@@ -16,3 +16,7 @@ export function formatList(items: string[]): string {
 export function joinLabels(...labels: (string | false | null | undefined)[]): string {
   return labels.filter(Boolean).join(", ");
 }
+
+export function describeFinishedTimer(label: string): string {
+  return `${label}: time’s up`;
+}

@@ -1,5 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { isRinging } from "@/domain/cooking/timer";
+import { describeFinishedTimer } from "@/domain/text";
 import { selectLabelledTimers, type LabelledTimer } from "@/store/cooking/cooking-selectors";
 import { useAnnouncement } from "./use-announcement";
 import { useAppSelector } from "./use-store";
@@ -10,6 +11,6 @@ export function useAlarmAnnouncement(): LabelledTimer[] {
   const ringingTimers = useAppSelector(selectLabelledTimers).filter(
     ({ timer }) => isFocused && isRinging(timer),
   );
-  useAnnouncement(ringingTimers.map(({ label }) => `${label}: time’s up`).join(". "));
+  useAnnouncement(ringingTimers.map(({ label }) => describeFinishedTimer(label)).join(". "));
   return ringingTimers;
 }

@@ -11,13 +11,13 @@ import { Screen, ScreenBody } from "@/components/ui/screen";
 import { TextButton } from "@/components/ui/text-button";
 import { useLayoutClass } from "@/hooks/use-layout-class";
 import { useAppSelector } from "@/hooks/use-store";
-import { selectCookingSession, selectSessionDinner } from "@/store/cooking/cooking-selectors";
+import { selectIsCooking, selectSessionDinner } from "@/store/cooking/cooking-selectors";
 import { selectPickedDinner } from "@/store/picking/picking-selectors";
 
 export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
   const { isCompact } = useLayoutClass();
-  const isCooking = useAppSelector((state) => selectCookingSession(state) !== null);
+  const isCooking = useAppSelector(selectIsCooking);
   const dinner = useAppSelector(isCooking ? selectSessionDinner : selectPickedDinner);
   const startCheckIn = (): void => navigation.navigate("CheckIn");
 

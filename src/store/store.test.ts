@@ -121,6 +121,17 @@ describe("the clock", () => {
   });
 });
 
+it("keeps an entitlement that arrives before the stored state has loaded", async () => {
+  const services = createTestServices({});
+  services.billing.updateState({ failure: "offline" });
+  const launch = launchStore(services);
+
+  services.billing.emitEntitlement("yearly");
+  await launch;
+
+  expect(readStoredDocument(services).entitlement.premium).toBe(true);
+});
+
 it("keeps the last 30 check-ins and cooked dinners", async () => {
   const services = createTestServices();
   const store = await launchStore(services);

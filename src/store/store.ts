@@ -51,13 +51,10 @@ export function startStore(): AppThunk<() => void> {
     };
 
     dispatch(refreshClock());
-    // The subscription starts after hydration, which would overwrite an earlier entitlement.
-    const entitlementSubscription = dispatch(loadStoredState()).then(() => {
-      refreshExternalState();
-      return services.billing.onEntitlementChange((entitlement) =>
-        dispatch(receiveEntitlement(entitlement)),
-      );
-    });
+    void dispatch(loadStoredState()).then(refreshExternalState);
+    const unsubscribeFromBilling = services.billing.onEntitlementChange((entitlement) =>
+      dispatch(receiveEntitlement(entitlement)),
+    );
     const unsubscribeFromForeground = services.onForegroundChange((isForeground) => {
       dispatch(refreshClock());
       dispatch(setForeground(isForeground));
@@ -66,7 +63,7 @@ export function startStore(): AppThunk<() => void> {
 
     return () => {
       unsubscribeFromForeground();
-      void entitlementSubscription.then((unsubscribe) => unsubscribe());
+      unsubscribeFromBilling();
       dispatch(clearAllListeners());
       services.alarm.stop();
     };

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { dismissTimer } from "@/domain/cooking/timer";
+import { describeFinishedTimer } from "@/domain/text";
 import { useAlarmAnnouncement } from "@/hooks/use-alarm-announcement";
 import { useLayoutClass } from "@/hooks/use-layout-class";
 import { useAppDispatch } from "@/hooks/use-store";
@@ -36,7 +37,7 @@ export function AlarmBanner(): ReactElement | null {
           maxFontSizeMultiplier={1.4}
           className="shrink grow"
         >
-          {`${label}: time’s up`}
+          {describeFinishedTimer(label)}
         </Text>
         <TextButton
           label="Dismiss"

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 import { getRemainingSec, type StepTimer } from "@/domain/cooking/timer";
 import { formatCountdown } from "@/domain/format-time";
-import { formatCount } from "@/domain/text";
+import { formatCount, joinLabels } from "@/domain/text";
 import { useClockValue } from "@/hooks/use-clock-value";
 import { useLayoutClass } from "@/hooks/use-layout-class";
 import type { ColorName } from "@/theme";
@@ -33,9 +33,10 @@ export function TimerDial({ timer, label, timerSec, color }: TimerDialProps): Re
 
   const isFinished = timer?.status === "finished";
   const fraction = isFinished ? 1 : remainingSec / (timer?.totalSec ?? timerSec);
-  const caption = timer?.status === "paused" ? "Paused" : label;
+  const isPaused = timer?.status === "paused";
+  const caption = isPaused ? "Paused" : label;
   const spokenTime = `${formatCount(Math.floor(remainingSec / 60), "minute")} ${formatCount(remainingSec % 60, "second")}`;
-  const spokenLabel = `${label}, ${isFinished ? "done" : spokenTime}${timer?.status === "paused" ? ", paused" : ""}`;
+  const spokenLabel = joinLabels(label, isFinished ? "done" : spokenTime, isPaused && "paused");
   const ringSize = isCompact ? COMPACT_RING_SIZE : Math.min(MAX_RING_SIZE, availableHeight);
   const digitSize = isCompact ? COMPACT_DIGIT_SIZE : Math.round(ringSize * DIGIT_SIZE_RATIO);
 

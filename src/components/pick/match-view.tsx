@@ -10,7 +10,7 @@ import { MINUTE_MS } from "@/domain/time";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useClockValue } from "@/hooks/use-clock-value";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
-import { selectCookingSession } from "@/store/cooking/cooking-selectors";
+import { selectIsCooking } from "@/store/cooking/cooking-selectors";
 import { prepareDinner } from "@/store/cooking/cooking-thunks";
 import { selectIsKitchenEmpty } from "@/store/stock/stock-selectors";
 import { UndoToast } from "../kitchen/undo-toast";
@@ -33,7 +33,7 @@ const SHOP_LABELS: Record<Dinner["needsShop"], string> = {
 export function MatchView({ candidate }: { candidate: Candidate }): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const isCooking = useAppSelector((state) => selectCookingSession(state) !== null);
+  const isCooking = useAppSelector(selectIsCooking);
   const { dinner } = candidate;
   useAnnouncement(`Tonight’s pick: ${dinner.title}`);
 

@@ -34,7 +34,7 @@ export const billingSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder.addCase(hydrateState, (state, action) => {
-      // A store reply received before a repeated read is newer than the cached entitlement.
+      // A store reply received before the read completes is newer than the cached entitlement.
       if (state.appliedSequenceNumber === 0) state.entitlement = action.payload.entitlement;
     });
   },

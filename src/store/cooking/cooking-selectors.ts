@@ -25,6 +25,8 @@ export const selectReadySession = createSessionSelector("ready");
 export const selectCookingSession = createSessionSelector("cooking");
 export const selectDoneSession = createSessionSelector("done");
 
+export const selectIsCooking = (state: RootState): boolean => selectCookingSession(state) !== null;
+
 export const selectSessionDinner = (state: RootState): Dinner | null => {
   const session = selectSession(state);
   return session && getDinner(state.catalog, session.dinnerId);

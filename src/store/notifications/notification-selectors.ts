@@ -1,5 +1,5 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { formatList } from "@/domain/text";
+import { describeFinishedTimer, formatList } from "@/domain/text";
 import { getTimestampAtHour } from "@/domain/time";
 import type { LocalNotification } from "@/services/notifications";
 import {
@@ -35,7 +35,7 @@ const selectTimerNotifications = createSelector(
       if (timer.status !== "running" || !dinner || !sessionId) return [];
       return {
         id: `timer-${timer.stepIndex}`,
-        title: `${label}: time’s up`,
+        title: describeFinishedTimer(label),
         body: `${dinner.title}, step ${timer.stepIndex + 1}`,
         fireAt: timer.timerEndsAt,
         target: { type: "timer", sessionId, stepIndex: timer.stepIndex },

@@ -32,7 +32,7 @@ export function parseDocument(text: string | null, catalog: Catalog): ParseResul
   const result = createDocumentSchema(catalog, () => (hasInvalidValue = true)).safeParse(json);
   const validDocument = result.data ?? EMPTY_DOCUMENT;
   const document = removeInconsistentEntries(validDocument, catalog);
-  const hasInconsistency = JSON.stringify(document) !== JSON.stringify(validDocument);
+  const hasInconsistency = hasLostEntries(validDocument, document);
   return { type: "parsed", document, hasDiscardedData: hasInvalidValue || hasInconsistency };
 }
 
@@ -45,6 +45,16 @@ function removeInconsistentEntries(document: StoredDocument, catalog: Catalog): 
     pick: pick?.checkInId === checkIns.at(-1)?.id ? pick : null,
     session: session && fitSessionToSteps(session, catalog),
   };
+}
+
+/** Compares the values that `removeInconsistentEntries` can change. */
+function hasLostEntries(before: StoredDocument, after: StoredDocument): boolean {
+  return (
+    after.stock.length !== before.stock.length ||
+    after.pick !== before.pick ||
+    after.session?.stepIndex !== before.session?.stepIndex ||
+    after.session?.timers.length !== before.session?.timers.length
+  );
 }
 
 /** An app update can change a dinner's steps while a session for it is stored. */
